@@ -1,0 +1,43 @@
+import type {Correction, Quad, RgbaImage, Size} from './types';
+
+/** Facts from a photo's header. The size is upright, with EXIF orientation applied. */
+export interface PhotoInfo extends Size {
+  format: 'jpeg' | 'png' | 'webp';
+  focalLength35mm: number | null;
+  /** ISO 8601 time of exposure, if the file records one. */
+  takenAt: string | null;
+}
+
+export interface PhotoAnalysis {
+  /** The detected outline, or the full frame if there is none. */
+  corners: Quad;
+  hasUncertainCorners: boolean;
+  isBlurred: boolean;
+  hasGlare: boolean;
+}
+
+export type ImageEncoding =
+  {format: 'png'} | {format: 'jpeg'; /** 1 to 100. */ quality: number};
+
+export interface RenderOutput {
+  /** Pixel size after rotation. */
+  size: Size;
+  encoding: ImageEncoding;
+}
+
+/**
+ * Decodes and renders stored photos on the worker runtime, one at a time.
+ * Paths are relative to the storage root.
+ */
+export interface ImageProcessor {
+  /** Decodes the whole photo, so it rejects with `CorruptImageError` for a damaged file. */
+  analyzePhoto(path: string): Promise<PhotoAnalysis>;
+  /** Returns the upright photo in sRGB, reduced to at most `maxLongEdgePx`. */
+  readPixels(path: string, maxLongEdgePx: number): Promise<RgbaImage>;
+  /** Decodes the photo once and returns one sRGB-tagged file per entry of `outputs`. */
+  renderCorrected(
+    path: string,
+    correction: Correction,
+    outputs: RenderOutput[],
+  ): Promise<Uint8Array[]>;
+}

@@ -1,0 +1,11 @@
+/** Runs long computations away from the JavaScript and UI threads. */
+export interface WorkerRuntime {
+  /**
+   * Runs `task` in another JavaScript runtime. It and every function that it calls
+   * need the `'worklet'` directive. Arguments and the result are copied.
+   */
+  runTask<Arguments extends unknown[], Result>(
+    task: (...taskArguments: Arguments) => Result,
+    ...taskArguments: Arguments
+  ): Promise<Result>;
+}
