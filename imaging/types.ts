@@ -56,3 +56,21 @@ export const NEUTRAL_ADJUSTMENTS: ColorAdjustments = {
   whiteTemp: 6500,
   whiteTint: 0,
 };
+
+/** An sRGB color with channels from 0 to 255. */
+export interface RgbColor {
+  red: number;
+  green: number;
+  blue: number;
+}
+
+export const ADJUSTMENT_RANGES: Record<
+  keyof ColorAdjustments,
+  {min: number; max: number}
+> = {
+  exposure: {min: -2, max: 2},
+  contrast: {min: -1, max: 1},
+  saturation: {min: -1, max: 1},
+  whiteTemp: {min: 2000, max: 10000},
+  whiteTint: {min: -150, max: 150},
+};
