@@ -1,0 +1,62 @@
+/** Characters that NFKD does not reduce to what a user types when searching. */
+const SEARCH_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '‐': '-',
+  '–': '-',
+  '—': '-',
+};
+
+const REPLACED_CHARACTERS = new RegExp(
+  `[${Object.keys(SEARCH_REPLACEMENTS).join('')}]`,
+  'g',
+);
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const LEADING_PUNCTUATION = /^["'«„([¿¡.\s]+/;
+const SORTED_NUMBER_DIGITS = 10;
+
+/** Removes the differences that search ignores: case, accents and amount of white space. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_ACCENTS, '')
+    .replace(REPLACED_CHARACTERS, character => SEARCH_REPLACEMENTS[character])
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function getSearchWords(search: string): string[] {
+  return normalizeSearchText(search).split(' ').filter(Boolean);
+}
+
+/** Returns whether `text` contains every word of `search`. */
+export function matchesSearch(text: string, search: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return getSearchWords(search).every(word => normalizedText.includes(word));
+}
+
+/** Two tags, names or inventory numbers are duplicates if their keys are equal. Accents count. */
+export function getUniquenessKey(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a key whose code point order ignores case and accents, and puts "Study 2" before "Study 10". */
+export function getSortKey(text: string): string {
+  return normalizeSearchText(text)
+    .replace(LEADING_PUNCTUATION, '')
+    .replace(/\d+/g, digits => digits.padStart(SORTED_NUMBER_DIGITS, '0'));
+}
