@@ -1,3 +1,4 @@
+import {mapQuad} from '../geometry/quad';
 import type {Point, Quad, Size} from '../types';
 
 export interface Rect extends Point, Size {}
@@ -25,10 +26,10 @@ export function mapFrameQuadToView(
   viewSize: Size,
 ): Quad {
   const picture = getContainedRect(frameSize, viewSize);
-  return corners.map(({x, y}) => ({
+  return mapQuad(corners, ({x, y}) => ({
     x: picture.x + x * picture.width,
     y: picture.y + y * picture.height,
-  })) as Quad;
+  }));
 }
 
 /** Returns the normalized frame position under a point of the view, or null beside the picture. */
@@ -52,8 +53,11 @@ export function mapFrameQuadToStill(
   frameSize: Size,
   stillSize: Size,
 ): Quad {
-  return mapFrameQuadToView(corners, frameSize, stillSize).map(({x, y}) => ({
-    x: x / stillSize.width,
-    y: y / stillSize.height,
-  })) as Quad;
+  return mapQuad(
+    mapFrameQuadToView(corners, frameSize, stillSize),
+    ({x, y}) => ({
+      x: x / stillSize.width,
+      y: y / stillSize.height,
+    }),
+  );
 }

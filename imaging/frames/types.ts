@@ -1,4 +1,4 @@
-import type {Quad, Size} from '../types';
+import type {Quad, RgbColor, Size} from '../types';
 
 /** Sample (x, y) of the unrotated buffer is `data[x * pixelStride + y * rowStride]`. */
 export interface FramePlane {
@@ -24,9 +24,6 @@ export interface CameraFrame extends Size {
   chromaRed: FramePlane;
 }
 
-/** sRGB channels, 0 to 255. */
-export type SampledColor = [red: number, green: number, blue: number];
-
 export interface Histogram {
   /** The fraction of the frame in each of equally wide luminance bins, darkest first. */
   bins: number[];
@@ -40,7 +37,7 @@ export interface Histogram {
 export interface SceneSignature {
   /** The mean luma of each cell of a grid over the work. */
   lumaCells: number[];
-  meanColor: SampledColor;
+  meanColor: RgbColor;
 }
 
 export interface DetectedWork {
@@ -58,7 +55,7 @@ export interface FrameAnalysis {
   work: DetectedWork | null;
   histogram: Histogram;
   /** The color under the eyedropper, if one was requested. */
-  colorSample: SampledColor | null;
+  colorSample: RgbColor | null;
 }
 
 /** A worklet that receives consecutive frames of one camera. */
