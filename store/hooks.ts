@@ -1,0 +1,5 @@
+import {useDispatch, useSelector} from 'react-redux';
+import type {AppStore, StoreState} from './store';
+
+export const useStoreDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useStoreSelector = useSelector.withTypes<StoreState>();

@@ -1,0 +1,50 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {LengthUnit} from '../catalog/types';
+import type {AppearanceSetting} from '../helpers/theme';
+
+export interface Settings {
+  onboarded: boolean;
+  appearance: AppearanceSetting;
+  defaultArtist: string;
+  defaultUnit: LengthUnit;
+  tipsEnabled: boolean;
+  autoCapture: boolean;
+  histogram: boolean;
+  grid: boolean;
+  syncEnabled: boolean;
+  uploadsOnWifiOnly: boolean;
+  /** `null` selects the address that the app was built with. */
+  syncServerUrl: string | null;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  onboarded: false,
+  appearance: 'system',
+  defaultArtist: '',
+  defaultUnit: 'cm',
+  tipsEnabled: true,
+  autoCapture: false,
+  histogram: false,
+  grid: false,
+  syncEnabled: false,
+  uploadsOnWifiOnly: true,
+  syncServerUrl: null,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    updateSettings: (state, action: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+  selectors: {
+    selectAllSettings: state => state,
+    selectAppearance: state => state.appearance,
+  },
+});
+
+export const {updateSettings} = settingsSlice.actions;
+export const {selectAllSettings, selectAppearance} = settingsSlice.selectors;

@@ -1,0 +1,55 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+import {api} from './api';
+import type {AppContext} from './AppContext';
+import {settingsSlice} from './settings';
+import {toastSlice} from './toast';
+
+const reducers = {
+  [api.reducerPath]: api.reducer,
+  settings: settingsSlice.reducer,
+  toast: toastSlice.reducer,
+};
+
+export type StoreState = {
+  [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]>;
+};
+
+export type AppStore = Store<StoreState> & {
+  dispatch: ThunkDispatch<StoreState, AppContext, UnknownAction>;
+};
+
+/** Resolves when the saved settings have been loaded. */
+export function createAppStore(context: AppContext): Promise<AppStore> {
+  const store = configureStore({
+    reducer: combineReducers({
+      ...reducers,
+      // With a timeout, a slow read would reset the settings to their defaults.
+      settings: persistReducer(
+        {
+          key: 'settings',
+          storage: context.services.settingsStorage,
+          timeout: 0,
+        },
+        reducers.settings,
+      ),
+    }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: context},
+        // Errors keep their class, and long operations take callbacks.
+        serializableCheck: false,
+        // Immer freezes the state already, and this check walks every cached page.
+        immutableCheck: false,
+      }).concat(api.middleware),
+  });
+  return new Promise(resolve =>
+    persistStore(store, null, () => resolve(store)),
+  );
+}
