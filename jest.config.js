@@ -8,10 +8,12 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   'immer',
   'intl-messageformat',
+  'linebreak',
   'react-error-boundary',
   'react-intl',
   'react-native',
   'react-redux',
+  'unicode-trie',
 ];
 
 const sharedOptions = {
