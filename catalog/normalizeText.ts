@@ -60,3 +60,12 @@ export function getSortKey(text: string): string {
     .replace(LEADING_PUNCTUATION, '')
     .replace(/\d+/g, digits => digits.padStart(SORTED_NUMBER_DIGITS, '0'));
 }
+
+export function compareNames(
+  first: {name: string},
+  second: {name: string},
+): number {
+  const firstKey = getSortKey(first.name);
+  const secondKey = getSortKey(second.name);
+  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+}

@@ -1,5 +1,5 @@
 import {boolean, number, object, string, tuple, type Schema} from 'yup';
-import type {RotationDegrees} from '../../imaging/types';
+import {ADJUSTMENT_RANGES, type RotationDegrees} from '../../imaging/types';
 import {
   CERTIFICATE_PATH_PATTERN,
   CORRECTED_PATH_PATTERN,
@@ -30,7 +30,13 @@ const timeSchema = string()
     test: time => new Date(time).toJSON() === time,
   });
 
-function createRangeSchema(min: number, max: number): Schema<number> {
+function createRangeSchema({
+  min,
+  max,
+}: {
+  min: number;
+  max: number;
+}): Schema<number> {
   return number().defined().min(min).max(max);
 }
 
@@ -40,8 +46,8 @@ const pixelLengthSchema = number()
   .min(1)
   .max(MAX_IMAGE_EDGE_PX);
 const cornerSchema = object({
-  x: createRangeSchema(0, 1),
-  y: createRangeSchema(0, 1),
+  x: createRangeSchema({min: 0, max: 1}),
+  y: createRangeSchema({min: 0, max: 1}),
 });
 
 const workFieldsSchema = createWorkFieldsSchema(LATEST_CURRENT_YEAR);
@@ -85,11 +91,11 @@ const RECORD_SCHEMAS: {[Type in RecordType]: Schema<RecordData[Type]>} = {
     rotationDegrees: number<RotationDegrees>()
       .defined()
       .oneOf([0, 90, 180, 270] as const),
-    exposure: createRangeSchema(-2, 2),
-    contrast: createRangeSchema(-1, 1),
-    saturation: createRangeSchema(-1, 1),
-    whiteTemp: createRangeSchema(2000, 10000),
-    whiteTint: createRangeSchema(-150, 150),
+    exposure: createRangeSchema(ADJUSTMENT_RANGES.exposure),
+    contrast: createRangeSchema(ADJUSTMENT_RANGES.contrast),
+    saturation: createRangeSchema(ADJUSTMENT_RANGES.saturation),
+    whiteTemp: createRangeSchema(ADJUSTMENT_RANGES.whiteTemp),
+    whiteTint: createRangeSchema(ADJUSTMENT_RANGES.whiteTint),
     photo: object({
       width: pixelLengthSchema,
       height: pixelLengthSchema,

@@ -16,6 +16,10 @@ export function getTimeAfter(previousTime: string, now: string): string {
   return new Date(timeMs).toISOString();
 }
 
+export function getUnsentState(baseRevision: number): 'local' | 'pending' {
+  return baseRevision === 0 ? 'local' : 'pending';
+}
+
 /** Stores `record` exactly as given, sync metadata included. */
 export function putRecord<Type extends RecordType>(
   executor: SqlExecutor,
@@ -54,7 +58,7 @@ async function writeLocalChange<Type extends RecordType>(
     data,
     baseRevision,
     updatedAt: previous ? getTimeAfter(previous.updatedAt, now) : now,
-    syncState: baseRevision === 0 ? 'local' : 'pending',
+    syncState: getUnsentState(baseRevision),
   });
 }
 

@@ -1,0 +1,129 @@
+import {CorruptImageError, OversizedImageError} from '../../imaging/errors';
+import {readPhotoInfo} from '../../imaging/files/readPhotoInfo';
+import {removeLocation} from '../../imaging/files/removeLocation';
+import {MAX_PHOTO_SIZE_BYTES} from '../../imaging/limits';
+import {
+  FULL_FRAME,
+  NEUTRAL_ADJUSTMENTS,
+  type Quad,
+  type WhiteBalance,
+} from '../../imaging/types';
+import type {PickedPhoto} from '../../services/PhotoPicker';
+import type {Catalog} from '../Catalog';
+import {runTransaction} from '../database/runTransaction';
+import {commitFiles, runInTemporaryDirectory} from '../files/commitFiles';
+import {detectFullStorage} from '../files/detectFullStorage';
+import {getRawPath} from '../files/paths';
+import {
+  discardPendingCaptures,
+  getPendingCapture,
+  putPendingCapture,
+  type PendingCapture,
+} from './pendingCaptures';
+
+export interface NewPhoto
+  extends
+    PickedPhoto,
+    Pick<PendingCapture, 'target' | 'source' | 'batchId' | 'batchIndex'> {
+  whiteBalance?: WhiteBalance | null;
+  /** The viewfinder's outline, used when detection on the photo is uncertain. */
+  fallbackCorners?: Quad | null;
+}
+
+/** Consumes the picker's or camera's file, which may hold a location. */
+function readTemporaryFile(catalog: Catalog, uri: string): Promise<Uint8Array> {
+  const {files} = catalog;
+  return runInTemporaryDirectory(catalog, async directory => {
+    const path = `${directory}/photo`;
+    await detectFullStorage(files, 0, () => files.importFile(uri, path));
+    const sizeBytes = await files.getSizeBytes(path);
+    if (sizeBytes > MAX_PHOTO_SIZE_BYTES) {
+      throw new OversizedImageError('sizeBytes', sizeBytes);
+    }
+    return files.readBytes(path);
+  });
+}
+
+async function createPendingCapture(
+  catalog: Catalog,
+  newPhoto: NewPhoto,
+): Promise<PendingCapture> {
+  const {uri, fileName, target, source, batchId, batchIndex} = newPhoto;
+  const bytes = await readTemporaryFile(catalog, uri);
+  const photo = readPhotoInfo(bytes);
+  const corners = newPhoto.fallbackCorners ?? FULL_FRAME;
+  const rawFile = {
+    bytes: removeLocation(bytes),
+    getPath: (sha256: string) => getRawPath(sha256, photo.format),
+  };
+  return commitFiles(catalog, [rawFile], async (transaction, [rawPath]) => {
+    const capture: PendingCapture = {
+      id: catalog.createId(),
+      batchId,
+      batchIndex,
+      source,
+      fileName,
+      target,
+      rawPath,
+      photo,
+      analysis: {
+        corners,
+        hasUncertainCorners: true,
+        isBlurred: false,
+        hasGlare: false,
+      },
+      correction: {
+        ...NEUTRAL_ADJUSTMENTS,
+        ...newPhoto.whiteBalance,
+        corners,
+        rotationDegrees: 0,
+      },
+      createdAt: transaction.now,
+    };
+    await putPendingCapture(transaction, capture);
+    return capture;
+  });
+}
+
+async function analyzeCapture(
+  catalog: Catalog,
+  {id, rawPath}: PendingCapture,
+  fallbackCorners?: Quad | null,
+): Promise<PendingCapture> {
+  const analysis = await catalog.imageProcessor.analyzePhoto(rawPath);
+  const corners =
+    analysis.hasUncertainCorners && fallbackCorners
+      ? fallbackCorners
+      : analysis.corners;
+  return runTransaction(catalog, async transaction => {
+    const capture = await getPendingCapture(transaction, id);
+    const analyzedCapture = {
+      ...capture,
+      analysis: {...analysis, corners},
+      correction: {...capture.correction, corners},
+    };
+    await putPendingCapture(transaction, analyzedCapture);
+    return analyzedCapture;
+  });
+}
+
+/**
+ * Stores a photo without its location, as a pending capture with detected corners.
+ * The row is committed before the slow analysis, so that closing the app during it loses nothing.
+ */
+export async function storePhoto(
+  catalog: Catalog,
+  newPhoto: NewPhoto,
+): Promise<PendingCapture> {
+  const capture = await createPendingCapture(catalog, newPhoto);
+  try {
+    return await analyzeCapture(catalog, capture, newPhoto.fallbackCorners);
+  } catch (error) {
+    if (error instanceof CorruptImageError) {
+      await discardPendingCaptures(catalog, [capture.id]);
+      throw error;
+    }
+    // The photo is stored and its corners are marked uncertain, so the user places them.
+    return capture;
+  }
+}
