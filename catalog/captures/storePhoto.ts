@@ -1,11 +1,14 @@
 import {CorruptImageError, OversizedImageError} from '../../imaging/errors';
 import {readPhotoInfo} from '../../imaging/files/readPhotoInfo';
 import {removeLocation} from '../../imaging/files/removeLocation';
+import {mapFrameQuadToStill} from '../../imaging/frames/frameMapping';
 import {MAX_PHOTO_SIZE_BYTES} from '../../imaging/limits';
 import {
   FULL_FRAME,
   NEUTRAL_ADJUSTMENTS,
   type Quad,
+  type RotationDegrees,
+  type Size,
   type WhiteBalance,
 } from '../../imaging/types';
 import type {PickedPhoto} from '../../services/PhotoPicker';
@@ -26,8 +29,9 @@ export interface NewPhoto
     PickedPhoto,
     Pick<PendingCapture, 'target' | 'source' | 'batchId' | 'batchIndex'> {
   whiteBalance?: WhiteBalance | null;
-  /** The viewfinder's outline, used when detection on the photo is uncertain. */
-  fallbackCorners?: Quad | null;
+  rotationDegrees?: RotationDegrees;
+  /** Used when detection on the photo is uncertain. */
+  viewfinderOutline?: {corners: Quad; frameSize: Size} | null;
 }
 
 /** Consumes the picker's or camera's file, which may hold a location. */
@@ -49,9 +53,16 @@ async function createPendingCapture(
   newPhoto: NewPhoto,
 ): Promise<PendingCapture> {
   const {uri, fileName, target, source, batchId, batchIndex} = newPhoto;
+  const {
+    whiteBalance,
+    rotationDegrees = 0,
+    viewfinderOutline: outline,
+  } = newPhoto;
   const bytes = await readTemporaryFile(catalog, uri);
   const photo = readPhotoInfo(bytes);
-  const corners = newPhoto.fallbackCorners ?? FULL_FRAME;
+  const corners = outline
+    ? mapFrameQuadToStill(outline.corners, outline.frameSize, photo)
+    : FULL_FRAME;
   const rawFile = {
     bytes: removeLocation(bytes),
     getPath: (sha256: string) => getRawPath(sha256, photo.format),
@@ -74,9 +85,9 @@ async function createPendingCapture(
       },
       correction: {
         ...NEUTRAL_ADJUSTMENTS,
-        ...newPhoto.whiteBalance,
+        ...whiteBalance,
         corners,
-        rotationDegrees: 0,
+        rotationDegrees,
       },
       createdAt: transaction.now,
     };
@@ -88,7 +99,7 @@ async function createPendingCapture(
 async function analyzeCapture(
   catalog: Catalog,
   {id, rawPath}: PendingCapture,
-  fallbackCorners?: Quad | null,
+  fallbackCorners: Quad | null,
 ): Promise<PendingCapture> {
   const analysis = await catalog.imageProcessor.analyzePhoto(rawPath);
   const corners =
@@ -116,8 +127,11 @@ export async function storePhoto(
   newPhoto: NewPhoto,
 ): Promise<PendingCapture> {
   const capture = await createPendingCapture(catalog, newPhoto);
+  const fallbackCorners = newPhoto.viewfinderOutline
+    ? capture.correction.corners
+    : null;
   try {
-    return await analyzeCapture(catalog, capture, newPhoto.fallbackCorners);
+    return await analyzeCapture(catalog, capture, fallbackCorners);
   } catch (error) {
     if (error instanceof CorruptImageError) {
       await discardPendingCaptures(catalog, [capture.id]);
