@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+import {
+  getAllCameraDevices,
+  getDefaultCameraDevice,
+} from 'react-native-vision-camera';
+import type {Camera, CameraLens, CameraViewProps} from '../../Camera';
+import {DeviceView} from './DeviceView';
+import {listLenses} from './listLenses';
+
+async function getLenses(): Promise<CameraLens[]> {
+  const mainDevice = await getDefaultCameraDevice('back');
+  return mainDevice ? listLenses(mainDevice, getAllCameraDevices()) : [];
+}
+
+function CameraView(props: CameraViewProps): ReactElement {
+  return <DeviceView key={props.lens.deviceId} {...props} />;
+}
+
+export const camera: Camera = {getLenses, View: CameraView};

@@ -1,0 +1,83 @@
+import {
+  Accelerometer,
+  DeviceMotion,
+  type AccelerometerMeasurement,
+  type DeviceMotionMeasurement,
+} from 'expo-sensors';
+import {Platform} from 'react-native';
+import type {
+  MotionListener,
+  MotionSample,
+  MotionSensors,
+} from '../MotionSensors';
+
+const SAMPLE_INTERVAL_MS = 33;
+const STANDARD_GRAVITY_METERS_PER_SECOND_SQUARED = 9.80665;
+
+interface Subscription {
+  remove(): void;
+}
+
+/** Returns null for Android's first events, which lack the sensors that have not reported yet. */
+function convertDeviceMotion({
+  acceleration,
+  accelerationIncludingGravity,
+  rotationRate,
+}: Partial<DeviceMotionMeasurement>): MotionSample | null {
+  if (!acceleration || !accelerationIncludingGravity || !rotationRate) {
+    return null;
+  }
+  const getGravity = (axis: 'x' | 'y' | 'z'): number =>
+    (accelerationIncludingGravity[axis] - acceleration[axis]) /
+    STANDARD_GRAVITY_METERS_PER_SECOND_SQUARED;
+  // The platforms assign the three angles to different axes, which the magnitude ignores.
+  const degreesPerSecond = Math.hypot(
+    rotationRate.alpha,
+    rotationRate.beta,
+    rotationRate.gamma,
+  );
+  return {
+    gravity: {x: getGravity('x'), y: getGravity('y'), z: getGravity('z')},
+    rotationRate: (degreesPerSecond * Math.PI) / 180,
+  };
+}
+
+function convertAcceleration({
+  x,
+  y,
+  z,
+}: AccelerometerMeasurement): MotionSample {
+  // Android reports the force that holds the phone up, and iOS the pull of gravity.
+  const sign = Platform.OS === 'android' ? -1 : 1;
+  return {gravity: {x: sign * x, y: sign * y, z: sign * z}, rotationRate: 0};
+}
+
+/** DeviceMotion needs a gyroscope, which some Android phones lack. */
+async function startSensors(
+  listener: MotionListener,
+): Promise<Subscription | null> {
+  if (await DeviceMotion.isAvailableAsync()) {
+    DeviceMotion.setUpdateInterval(SAMPLE_INTERVAL_MS);
+    return DeviceMotion.addListener(measurement => {
+      const sample = convertDeviceMotion(measurement);
+      if (sample) {
+        listener.onSample(sample);
+      }
+    });
+  }
+  if (await Accelerometer.isAvailableAsync()) {
+    Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
+    return Accelerometer.addListener(measurement =>
+      listener.onSample(convertAcceleration(measurement)),
+    );
+  }
+  listener.onUnavailable();
+  return null;
+}
+
+export const motionSensors: MotionSensors = {
+  subscribe(listener) {
+    const pendingSubscription = startSensors(listener);
+    return async () => (await pendingSubscription)?.remove();
+  },
+};
