@@ -16,13 +16,29 @@ export interface PhotoAnalysis {
   hasGlare: boolean;
 }
 
-export type ImageEncoding =
-  {format: 'png'} | {format: 'jpeg'; /** 1 to 100. */ quality: number};
+export interface JpegEncoding {
+  format: 'jpeg';
+  /** 1 to 100. */
+  quality: number;
+  /**
+   * Lowers `quality` to the highest value at which the whole file fits in `maxBytes`.
+   * If even `minQuality` does not fit, the result has that quality and exceeds the limit.
+   */
+  sizeLimit?: {maxBytes: number; minQuality: number};
+}
+
+export type ImageEncoding = {format: 'png'} | JpegEncoding;
+
+export type SquarePadding = 'black' | 'white';
 
 export interface RenderOutput {
-  /** Pixel size after rotation. */
+  /** Pixel size after rotation and before padding. */
   size: Size;
   encoding: ImageEncoding;
+  /** Centers the image on a square of this color, as wide as its long edge. */
+  squarePadding?: SquarePadding;
+  /** An XMP packet to embed. */
+  xmp?: string;
 }
 
 /**
@@ -32,6 +48,8 @@ export interface RenderOutput {
 export interface ImageProcessor {
   /** Decodes the whole photo, so it rejects with `CorruptImageError` for a damaged file. */
   analyzePhoto(path: string): Promise<PhotoAnalysis>;
+  /** Returns up to three nested outlines, from the outside in: frame, mat and canvas. */
+  detectOutlines(path: string): Promise<Quad[]>;
   /** Returns the upright photo in sRGB, reduced to at most `maxLongEdgePx`. */
   readPixels(path: string, maxLongEdgePx: number): Promise<RgbaImage>;
   /** Decodes the photo once and returns one sRGB-tagged file per entry of `outputs`. */

@@ -8,6 +8,9 @@ export interface Size {
   height: number;
 }
 
+/** `x` and `y` locate the top left corner. */
+export interface Rectangle extends Point, Size {}
+
 /** Four corners, clockwise from the top left. Stored quads are normalized to 0–1 of the upright photo. */
 export type Quad = [Point, Point, Point, Point];
 
@@ -55,6 +58,12 @@ export const NEUTRAL_ADJUSTMENTS: ColorAdjustments = {
   saturation: 0,
   whiteTemp: 6500,
   whiteTint: 0,
+};
+
+export const NEUTRAL_CORRECTION: Correction = {
+  ...NEUTRAL_ADJUSTMENTS,
+  corners: FULL_FRAME,
+  rotationDegrees: 0,
 };
 
 /** An sRGB color with channels from 0 to 255. */

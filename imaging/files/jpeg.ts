@@ -92,10 +92,7 @@ function isNeededForDecoding(segment: Segment): boolean {
   );
 }
 
-export function createJpegSegment(
-  type: SegmentType,
-  contents: Uint8Array,
-): Uint8Array {
+function createSegment(type: SegmentType, contents: Uint8Array): Uint8Array {
   const {marker, signature} = APPLICATION_SEGMENTS[type];
   const length = MARKER_LENGTH + signature.length + contents.length;
   if (length > 0xffff) {
@@ -108,31 +105,64 @@ export function createJpegSegment(
   ]);
 }
 
-/** Inserts at the start of the file, but after a JFIF segment, which must come first. */
-export function insertJpegSegments(
+/** Copies the kept segments, each with the scan data that follows it, and adds `newSegments`. */
+function rebuildFile(
   bytes: Uint8Array,
+  segments: Segment[],
+  isKept: (segment: Segment) => boolean,
   newSegments: Uint8Array[],
 ): Uint8Array {
-  const [first, second] = readSegments(bytes, START_OF_SCAN);
-  const {offset} = hasType(first, 'jfif') ? second : first;
-  return concatBytes([
-    bytes.subarray(0, offset),
-    ...newSegments,
-    bytes.subarray(offset),
-  ]);
+  const parts = segments.flatMap((segment, index) =>
+    isKept(segment)
+      ? [bytes.subarray(segment.offset, segments[index + 1]?.offset)]
+      : [],
+  );
+  // A JFIF segment must stay first.
+  parts.splice(hasType(segments[0], 'jfif') ? 1 : 0, 0, ...newSegments);
+  return concatBytes([bytes.subarray(0, MARKER_LENGTH), ...parts]);
 }
 
 /** Also drops what follows the image: gain maps, depth maps and motion-photo video. */
-function removeMetadata(bytes: Uint8Array): Uint8Array {
+function replaceMetadata(
+  bytes: Uint8Array,
+  exif: Uint8Array | null,
+): Uint8Array {
   const segments = readSegments(bytes, END_OF_IMAGE);
-  const keptParts = segments.flatMap((segment, index) => {
-    const endOffset =
-      segments[index + 1]?.offset ?? segment.offset + MARKER_LENGTH;
-    return isNeededForDecoding(segment)
-      ? [bytes.subarray(segment.offset, endOffset)]
-      : [];
-  });
-  return concatBytes([bytes.subarray(0, MARKER_LENGTH), ...keptParts]);
+  const imageLength = segments[segments.length - 1].offset + MARKER_LENGTH;
+  return rebuildFile(
+    bytes.subarray(0, imageLength),
+    segments,
+    isNeededForDecoding,
+    exif ? [createSegment('exif', exif)] : [],
+  );
+}
+
+export function hasJpegProfile(bytes: Uint8Array): boolean {
+  return readSegments(bytes, START_OF_SCAN).some(segment =>
+    hasType(segment, 'icc'),
+  );
+}
+
+export function createJpegTags(
+  iccProfile: Uint8Array,
+  xmp?: string,
+): Uint8Array {
+  const partNumberAndCount = Uint8Array.of(1, 1);
+  return concatBytes([
+    ...(xmp ? [createSegment('xmp', encodeUtf8(xmp))] : []),
+    createSegment('icc', concatBytes([partNumberAndCount, iccProfile])),
+  ]);
+}
+
+/** Inserts the result of `createJpegTags` in place of any existing color profile. */
+export function insertJpegTags(
+  bytes: Uint8Array,
+  tags: Uint8Array,
+): Uint8Array {
+  const segments = readSegments(bytes, START_OF_SCAN);
+  return rebuildFile(bytes, segments, segment => !hasType(segment, 'icc'), [
+    tags,
+  ]);
 }
 
 export function parseJpeg(bytes: Uint8Array): PhotoContainer {
@@ -152,10 +182,6 @@ export function parseJpeg(bytes: Uint8Array): PhotoContainer {
     format: 'jpeg',
     storedSize: {width: frameView.getUint16(3), height: frameView.getUint16(1)},
     exif: exifSegment ? skipExifSignature(exifSegment.payload) : null,
-    replaceMetadata: exif =>
-      insertJpegSegments(
-        removeMetadata(bytes),
-        exif ? [createJpegSegment('exif', exif)] : [],
-      ),
+    replaceMetadata: exif => replaceMetadata(bytes, exif),
   };
 }

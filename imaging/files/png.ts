@@ -11,20 +11,12 @@ const CRC_LENGTH = 4;
 const CHUNK_OVERHEAD = CHUNK_HEADER_LENGTH + CRC_LENGTH;
 const IMAGE_HEADER_LENGTH = 13;
 
-const PIXEL_AND_COLOR_CHUNK_TYPES = new Set([
-  'IHDR',
-  'PLTE',
-  'IDAT',
-  'IEND',
-  'tRNS',
-  'cHRM',
-  'cICP',
-  'gAMA',
-  'iCCP',
-  'sBIT',
-  'sRGB',
-  'pHYs',
-]);
+const PERCEPTUAL_RENDERING_INTENT = 0;
+/** The keyword, then empty compression, language and translation fields. */
+const XMP_TEXT_HEADER = 'XML:com.adobe.xmp\0\0\0\0\0';
+
+const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'tRNS', 'pHYs', 'IDAT', 'IEND'];
+const COLOR_CHUNK_TYPES = ['cHRM', 'cICP', 'gAMA', 'iCCP', 'sBIT', 'sRGB'];
 
 interface Chunk {
   type: string;
@@ -52,7 +44,7 @@ function getPayload(chunk: Chunk): Uint8Array {
   return chunk.bytes.subarray(CHUNK_HEADER_LENGTH, -CRC_LENGTH);
 }
 
-export function createPngChunk(type: string, payload: Uint8Array): Uint8Array {
+function createChunk(type: string, payload: Uint8Array): Uint8Array {
   const chunk = new Uint8Array(CHUNK_OVERHEAD + payload.length);
   const view = createDataView(chunk);
   const crcOffset = chunk.length - CRC_LENGTH;
@@ -66,17 +58,32 @@ export function createPngChunk(type: string, payload: Uint8Array): Uint8Array {
   return chunk;
 }
 
-/** Inserts after IHDR, which must come first. */
-export function insertPngChunks(
+function rebuildFile(
   bytes: Uint8Array,
+  keptTypes: string[],
   newChunks: Uint8Array[],
 ): Uint8Array {
-  const offset = SIGNATURE_LENGTH + CHUNK_OVERHEAD + IMAGE_HEADER_LENGTH;
+  const [imageHeader, ...keptChunks] = readChunks(bytes)
+    .filter(({type}) => keptTypes.includes(type))
+    .map(chunk => chunk.bytes);
   return concatBytes([
-    bytes.subarray(0, offset),
+    bytes.subarray(0, SIGNATURE_LENGTH),
+    imageHeader,
     ...newChunks,
-    bytes.subarray(offset),
+    ...keptChunks,
   ]);
+}
+
+export function createPngSrgbTags(xmp?: string): Uint8Array {
+  return concatBytes([
+    createChunk('sRGB', Uint8Array.of(PERCEPTUAL_RENDERING_INTENT)),
+    ...(xmp ? [createChunk('iTXt', encodeUtf8(XMP_TEXT_HEADER + xmp))] : []),
+  ]);
+}
+
+/** Inserts the result of `createPngSrgbTags` in place of any existing color profile. */
+export function insertPngTags(bytes: Uint8Array, tags: Uint8Array): Uint8Array {
+  return rebuildFile(bytes, PIXEL_CHUNK_TYPES, [tags]);
 }
 
 export function parsePng(bytes: Uint8Array): PhotoContainer {
@@ -94,14 +101,11 @@ export function parsePng(bytes: Uint8Array): PhotoContainer {
       height: headerView.getUint32(4),
     },
     exif: exifChunk ? skipExifSignature(getPayload(exifChunk)) : null,
-    replaceMetadata(exif) {
-      const keptChunks = chunks
-        .filter(({type}) => PIXEL_AND_COLOR_CHUNK_TYPES.has(type))
-        .map(chunk => chunk.bytes);
-      return insertPngChunks(
-        concatBytes([bytes.subarray(0, SIGNATURE_LENGTH), ...keptChunks]),
-        exif ? [createPngChunk('eXIf', exif)] : [],
-      );
-    },
+    replaceMetadata: exif =>
+      rebuildFile(
+        bytes,
+        [...PIXEL_CHUNK_TYPES, ...COLOR_CHUNK_TYPES],
+        exif ? [createChunk('eXIf', exif)] : [],
+      ),
   };
 }

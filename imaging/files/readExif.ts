@@ -7,14 +7,19 @@ interface ExifInfo {
   orientation: number;
   focalLength35mm: number | null;
   takenAt: string | null;
+  /** A camera that is set to Adobe RGB says so here, and embeds no ICC profile. */
+  isAdobeRgb: boolean;
 }
 
 const TAG_NAMES = [
   'DateTimeOriginal',
   'FocalLengthIn35mmFilm',
+  'InteroperabilityIndex',
   'OffsetTimeOriginal',
   'Orientation',
 ];
+
+const ADOBE_RGB_INDEX = 'R03';
 
 function readTags(exif: Uint8Array): Partial<Tags> {
   try {
@@ -44,5 +49,6 @@ export function readExif(exif: Uint8Array | null): ExifInfo {
       String(tags.DateTimeOriginal?.description ?? ''),
       String(tags.OffsetTimeOriginal?.description ?? ''),
     ),
+    isAdobeRgb: tags.InteroperabilityIndex?.description === ADOBE_RGB_INDEX,
   };
 }

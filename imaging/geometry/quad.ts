@@ -1,4 +1,4 @@
-import type {Point, Quad, RotationDegrees, Size} from '../types';
+import type {Point, Quad, Rectangle, RotationDegrees, Size} from '../types';
 
 /** The sine of 1°. A corner that is flatter or sharper makes the homography unstable. */
 const MIN_CORNER_SINE = 0.0175;
@@ -62,4 +62,25 @@ export function getMeanEdgeLengths(quad: Quad): Size {
     getDistance(corner, quad[(index + 1) % 4]),
   );
   return {width: (top + bottom) / 2, height: (left + right) / 2};
+}
+
+/** Returns the whole pixels of an image that lie within `marginPx` of the quad's bounding box. */
+export function getPixelBounds(
+  quad: Quad,
+  marginPx: number,
+  imageSize: Size,
+): Rectangle {
+  'worklet';
+  const xValues = quad.map(corner => corner.x);
+  const yValues = quad.map(corner => corner.y);
+  const x = Math.max(0, Math.floor(Math.min(...xValues) - marginPx));
+  const y = Math.max(0, Math.floor(Math.min(...yValues) - marginPx));
+  const right = Math.ceil(Math.max(...xValues) + marginPx);
+  const bottom = Math.ceil(Math.max(...yValues) + marginPx);
+  return {
+    x,
+    y,
+    width: Math.min(imageSize.width, right) - x,
+    height: Math.min(imageSize.height, bottom) - y,
+  };
 }
