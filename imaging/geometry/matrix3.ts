@@ -26,6 +26,15 @@ export function createDiagonalMatrix(a: number, b: number, c: number): Matrix3 {
   ];
 }
 
+export function createTranslationMatrix(x: number, y: number): Matrix3 {
+  'worklet';
+  return [
+    [1, 0, x],
+    [0, 1, y],
+    [0, 0, 1],
+  ];
+}
+
 export function transposeMatrix([a, b, c]: Matrix3): Matrix3 {
   'worklet';
   return [

@@ -21,7 +21,10 @@ export function analyzePixels(image: RgbaImage): PhotoAnalysis {
     corners,
     hasUncertainCorners:
       !detection || detection.confidence < LOW_CONFIDENCE_THRESHOLD,
-    isBlurred: measureBlur(image, corners) > MAX_SHARP_EDGE_WIDTH_PX,
+    // Without its outline, a softly painted work looks the same as a blurred one.
+    isBlurred:
+      detection !== null &&
+      measureBlur(image, corners) > MAX_SHARP_EDGE_WIDTH_PX,
     hasGlare: hasGlare(measureGlareFraction(image, corners)),
   };
 }

@@ -1,12 +1,26 @@
 import {Skia, type SkImage} from '@shopify/react-native-skia';
 import type {EncodedPhoto} from '../files/prepareForDecoding';
 import {disposeAfter} from './disposeAfter';
+import {createSkiaImage, readSkiaPixels} from './skiaPixels';
 
 export interface DecodedPhoto {
   /** The pixels as stored, with the file's color profile. */
   image: SkImage;
   orientation: number;
   dispose(): void;
+}
+
+/** Skia would decode a lazy image that exceeds its cache again for every tile. */
+function rasterizeImage(lazyImage: SkImage): SkImage | null {
+  'worklet';
+  try {
+    return lazyImage.makeNonTextureImage();
+  } catch {
+    // Skia's CanvasKit backend can copy a grayscale image only as RGBA.
+    const size = {width: lazyImage.width(), height: lazyImage.height()};
+    const pixels = readSkiaPixels(lazyImage, size);
+    return pixels && createSkiaImage(pixels);
+  }
 }
 
 /** Returns null if the pixels cannot be decoded. */
@@ -21,8 +35,6 @@ export function decodePhoto({
   const lazyImage = disposeAfter(Skia.Data.fromBytes(fileBytes), data =>
     Skia.Image.MakeImageFromEncoded(data),
   );
-  // A lazy image that exceeds Skia's cache would be decoded again for every tile.
-  const image =
-    lazyImage && disposeAfter(lazyImage, () => lazyImage.makeNonTextureImage());
+  const image = lazyImage && disposeAfter(lazyImage, rasterizeImage);
   return image && {image, orientation, dispose: () => image.dispose()};
 }

@@ -10,7 +10,11 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 import {getStoredPoint} from '../geometry/exifOrientation';
-import {type Matrix3, multiplyMatrices} from '../geometry/matrix3';
+import {
+  createTranslationMatrix,
+  type Matrix3,
+  multiplyMatrices,
+} from '../geometry/matrix3';
 import {
   getMeanEdgeLengths,
   mapQuad,
@@ -34,7 +38,7 @@ import {disposeAfter} from './disposeAfter';
 import {getTileSurface} from './getTileSurface';
 import {planTiles, type Tile} from './planTiles';
 import {copyPixels, createRgbaImage} from './rgbaImage';
-import {readSurfacePixels} from './skiaPixels';
+import {readSkiaPixels} from './skiaPixels';
 
 /** One bicubic sample is sharpest up to this many photo pixels per output pixel, and aliases beyond. */
 const MAX_SINGLE_SAMPLE_REDUCTION = 1.2;
@@ -111,7 +115,12 @@ function runPass(pass: RenderPass, {width, height}: Size): RgbaImage {
     );
     surface.getCanvas().drawRect({x: 0, y: 0, width, height}, paint);
   });
-  return readSurfacePixels(surface, {width, height});
+  surface.flush();
+  const pixels = readSkiaPixels(surface.getCanvas(), {width, height});
+  if (!pixels) {
+    throw new Error(`Cannot read ${width} × ${height} px from the GPU`);
+  }
+  return pixels;
 }
 
 /** Unlike an image shader, `drawImageRect` accepts an image beyond the GPU's texture limit. */
@@ -130,17 +139,19 @@ function renderTile(
   {outputArea, photoArea}: Tile,
 ): RgbaImage {
   'worklet';
+  const tileToPhoto = multiplyMatrices(
+    pass.outputToPhoto,
+    createTranslationMatrix(outputArea.x, outputArea.y),
+  );
   if (!photoArea) {
-    return runPass(pass, outputArea);
+    return runPass({...pass, outputToPhoto: tileToPhoto}, outputArea);
   }
-  const photoToCrop: Matrix3 = [
-    [1, 0, -photoArea.x],
-    [0, 1, -photoArea.y],
-    [0, 0, 1],
-  ];
-  const outputToPhoto = multiplyMatrices(photoToCrop, pass.outputToPhoto);
+  const tileToCrop = multiplyMatrices(
+    createTranslationMatrix(-photoArea.x, -photoArea.y),
+    tileToPhoto,
+  );
   return disposeAfter(cropImage(pass.image, photoArea), image =>
-    runPass({...pass, image, outputToPhoto}, outputArea),
+    runPass({...pass, image, outputToPhoto: tileToCrop}, outputArea),
   );
 }
 

@@ -2,8 +2,8 @@ import {
   AlphaType,
   ColorType,
   Skia,
+  type SkCanvas,
   type SkImage,
-  type SkSurface,
 } from '@shopify/react-native-skia';
 import type {RgbaImage, Size} from '../types';
 import {disposeAfter} from './disposeAfter';
@@ -29,21 +29,17 @@ export function createSkiaImage({data, width, height}: RgbaImage): SkImage {
   return image;
 }
 
-/** Reads the top left of `surface` without color conversion. */
-export function readSurfacePixels(
-  surface: SkSurface,
+/** Reads the top left of `source` without color conversion, or returns null if that fails. */
+export function readSkiaPixels(
+  source: SkCanvas | SkImage,
   {width, height}: Size,
-): RgbaImage {
+): RgbaImage | null {
   'worklet';
-  surface.flush();
-  const pixels = surface.getCanvas().readPixels(0, 0, {
+  const pixels = source.readPixels(0, 0, {
     width,
     height,
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Premul,
   });
-  if (!pixels) {
-    throw new Error(`Cannot read ${width} × ${height} px from the surface`);
-  }
-  return {width, height, data: new Uint8ClampedArray(pixels.buffer)};
+  return pixels && {width, height, data: new Uint8ClampedArray(pixels.buffer)};
 }

@@ -7,9 +7,6 @@ const {
   getEnum,
 } = require('@shopify/react-native-skia/lib/commonjs/skia/web/Host');
 const {
-  JsiSkCanvas,
-} = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkCanvas');
-const {
   JsiSkData,
 } = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkData');
 const {
@@ -18,6 +15,7 @@ const {
 const {
   JsiSkSurface,
 } = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface');
+const {disableColorManagement} = require('./disableColorManagement');
 
 /** The limit of the weakest supported GPUs. */
 const MAX_TEXTURE_EDGE_PX = 4096;
@@ -25,10 +23,21 @@ const MAX_TEXTURE_EDGE_PX = 4096;
 const {CanvasKit} = global;
 const Skia = JsiSkApi(CanvasKit);
 
-function createSurface(width, height, colorSpace) {
+/** CanvasKit replaces a missing color space with sRGB, so this names the source's own. */
+function readUnconvertedPixels(source, colorSpace, x, y, imageInfo) {
+  return source.readPixels(x, y, {
+    ...imageInfo,
+    colorSpace,
+    colorType: getEnum(CanvasKit, 'ColorType', imageInfo.colorType),
+    alphaType: getEnum(CanvasKit, 'AlphaType', imageInfo.alphaType),
+  });
+}
+
+function createSurface(width, height, isDisplayP3) {
+  const colorSpace = CanvasKit.ColorSpace[isDisplayP3 ? 'DISPLAY_P3' : 'SRGB'];
   const pixels = CanvasKit.Malloc(Uint8Array, width * height * 4);
   pixels.toTypedArray().fill(0);
-  const imageInfo = {
+  const surfaceInfo = {
     width,
     height,
     colorSpace,
@@ -37,8 +46,15 @@ function createSurface(width, height, colorSpace) {
   };
   const surface = new JsiSkSurface(
     CanvasKit,
-    CanvasKit.MakeRasterDirectSurface(imageInfo, pixels, width * 4),
+    CanvasKit.MakeRasterDirectSurface(surfaceInfo, pixels, width * 4),
   );
+  const canvas = surface.getCanvas();
+  canvas.readPixels = (x, y, imageInfo) =>
+    readUnconvertedPixels(canvas.ref, colorSpace, x, y, imageInfo);
+  if (!isDisplayP3) {
+    disableColorManagement(canvas, Skia);
+  }
+  surface.getCanvas = () => canvas;
   surface.dispose = () => {
     surface.ref.delete();
     CanvasKit.Free(pixels);
@@ -46,59 +62,29 @@ function createSurface(width, height, colorSpace) {
   return surface;
 }
 
-function createUntaggedInfo({width, height, colorType, alphaType}) {
-  return {
-    width,
-    height,
-    colorSpace: null,
-    colorType: getEnum(CanvasKit, 'ColorType', colorType),
-    alphaType: getEnum(CanvasKit, 'AlphaType', alphaType),
-  };
-}
-
-// A surface has no color space, and so converts nothing, unless it is Display P3.
-Skia.Surface.Make = (width, height) => createSurface(width, height, null);
+// A surface has no color space unless it is Display P3.
+Skia.Surface.Make = (width, height) => createSurface(width, height, false);
 Skia.Surface.MakeOffscreen = (width, height, options) =>
-  createSurface(
-    width,
-    height,
-    options?.colorSpace === 'display-p3'
-      ? CanvasKit.ColorSpace.DISPLAY_P3
-      : null,
-  );
+  createSurface(width, height, options?.colorSpace === 'display-p3');
 
-// Pixels enter and leave without a color space.
-Skia.Image.MakeImage = (imageInfo, data, bytesPerRow) => {
-  const image = CanvasKit.MakeImage(
-    createUntaggedInfo(imageInfo),
-    new Uint8Array(data.ref),
-    bytesPerRow,
-  );
-  return image && new JsiSkImage(CanvasKit, image);
-};
-JsiSkCanvas.prototype.readPixels = function (x, y, imageInfo) {
-  return this.ref.readPixels(x, y, createUntaggedInfo(imageInfo));
-};
-JsiSkImage.prototype.readPixels = function (x = 0, y = 0, imageInfo) {
-  return this.ref.readPixels(
+// Pixels are read without conversion.
+JsiSkImage.prototype.readPixels = function (
+  x = 0,
+  y = 0,
+  imageInfo = this.getImageInfo(),
+) {
+  return readUnconvertedPixels(
+    this.ref,
+    this.ref.getColorSpace(),
     x,
     y,
-    createUntaggedInfo(imageInfo ?? this.getImageInfo()),
+    imageInfo,
   );
 };
 
 // A view's offset and length are ignored.
-Skia.Data.fromBytes = bytes => new JsiSkData(CanvasKit, bytes.buffer);
-
-// A failed decode gives null, not an error.
-const {makeNonTextureImage} = JsiSkImage.prototype;
-JsiSkImage.prototype.makeNonTextureImage = function () {
-  try {
-    return makeNonTextureImage.call(this);
-  } catch {
-    return null;
-  }
-};
+Skia.Data.fromBytes = bytes =>
+  new JsiSkData(CanvasKit, new Uint8Array(bytes.buffer));
 
 // A GPU draws nothing for a shader whose image does not fit in a texture.
 for (const methodName of ['makeShaderCubic', 'makeShaderOptions']) {
