@@ -7,6 +7,7 @@ import {findWorkDetails} from '../works/workDetails';
 import {
   createCollection,
   deleteCollection,
+  filterCollections,
   listCollections,
   renameCollection,
 } from './collections';
@@ -28,8 +29,8 @@ async function addMember() {
   return details;
 }
 
-async function listNames(search?: string) {
-  const collections = await listCollections(catalog, search);
+async function listNames(search = '') {
+  const collections = filterCollections(await listCollections(catalog), search);
   return collections.map(({name}) => name);
 }
 

@@ -36,18 +36,36 @@ const SELECT_SUMMARIES = `
     ) AS works) AS covers
   FROM collections WHERE purged = 0`;
 
-/** Returns the collections whose names match `search`, ordered by name. */
+/** Returns the collections ordered by name. */
 export async function listCollections(
   catalog: Catalog,
-  search = '',
 ): Promise<CollectionSummary[]> {
   const rows = await catalog.database.selectRows<
     Collection & {workCount: number; covers: string}
   >(SELECT_SUMMARIES);
   return rows
-    .filter(row => matchesSearch(row.name, search))
     .map(row => ({...row, covers: JSON.parse(row.covers).filter(Boolean)}))
     .sort(compareNames);
+}
+
+export function filterCollections(
+  collections: CollectionSummary[],
+  search: string,
+): CollectionSummary[] {
+  return collections.filter(({name}) => matchesSearch(name, search));
+}
+
+export async function findCollection(
+  catalog: Catalog,
+  collectionId: string,
+): Promise<Collection | null> {
+  const [collection] = await selectData(
+    catalog.database,
+    'collection',
+    'id = ?',
+    [collectionId],
+  );
+  return collection ?? null;
 }
 
 async function saveCollection(
