@@ -1,12 +1,33 @@
 import '../../test/native-modules/fileSystem';
-import {File, Paths} from 'expo-file-system';
+import {Directory, File, Paths} from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 import {fileStorage} from './fileStorage';
 
-jest.mock('react-native-blob-util', () => ({fs: {hash: jest.fn()}}));
+jest.mock('react-native-blob-util', () => ({
+  fs: {hash: jest.fn(), ls: jest.fn(), stat: jest.fn()},
+}));
 
 const BYTES = new Uint8Array([1, 2, 3]);
 const OTHER_BYTES = new Uint8Array([9]);
+
+function createFileUri(absolutePath) {
+  return `file://${encodeURI(absolutePath)}`;
+}
+
+beforeEach(() => {
+  BlobUtil.fs.ls.mockImplementation(async path =>
+    new Directory(createFileUri(path)).list().map(entry => entry.name),
+  );
+  BlobUtil.fs.stat.mockImplementation(async path => {
+    const {exists, isDirectory} = Paths.info(createFileUri(path));
+    if (!exists) {
+      throw new Error(`failed to stat path ${path}`);
+    }
+    return isDirectory
+      ? {type: 'directory', size: 4096}
+      : {type: 'file', size: new File(createFileUri(path)).size};
+  });
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -88,6 +109,31 @@ describe('directories', () => {
       {path: 'cache/export/Étude 1.jpg', sizeBytes: 3},
       {path: 'cache/export/raw/b.jpg', sizeBytes: 1},
     ]);
+  });
+
+  it('lists more files than one batch holds', async () => {
+    for (let index = 0; index < 201; index++) {
+      await fileStorage.writeBytes(`images/${index}.jpg`, BYTES);
+    }
+
+    expect(await fileStorage.listFiles('images')).toHaveLength(201);
+  });
+
+  it('omits a file that is deleted during the listing', async () => {
+    await fileStorage.writeBytes('images/a.jpg', BYTES);
+    BlobUtil.fs.ls.mockResolvedValueOnce(['deleted.jpg', 'a.jpg']);
+
+    expect(await fileStorage.listFiles('images')).toEqual([
+      {path: 'images/a.jpg', sizeBytes: 3},
+    ]);
+  });
+
+  it('rejects when an existing file cannot be inspected', async () => {
+    await fileStorage.writeBytes('images/a.jpg', BYTES);
+    const error = new Error('Operation not permitted');
+    BlobUtil.fs.stat.mockRejectedValueOnce(error);
+
+    await expect(fileStorage.listFiles('images')).rejects.toBe(error);
   });
 
   it('deletes recursively', async () => {

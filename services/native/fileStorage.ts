@@ -1,6 +1,7 @@
 import {Directory, File, Paths} from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
-import type {FileEntry, FileStorage} from '../FileStorage';
+import type {FileStorage} from '../FileStorage';
+import {listFiles} from './listFiles';
 import {resolveAbsolutePath, resolveFileUri} from './storagePaths';
 
 function getFile(path: string): File {
@@ -20,15 +21,6 @@ function prepareTargetFile(path: string): File {
   const file = getFile(path);
   new Directory(file, '..').create({intermediates: true, idempotent: true});
   return file;
-}
-
-function listEntries(directory: Directory, directoryPath: string): FileEntry[] {
-  return directory.list().flatMap(child => {
-    const path = `${directoryPath}/${child.name}`;
-    return child instanceof Directory
-      ? listEntries(child, path)
-      : {path, sizeBytes: child.size ?? 0};
-  });
 }
 
 async function importFile(sourceUri: string, path: string): Promise<void> {
@@ -89,10 +81,7 @@ export const fileStorage: FileStorage = {
     deleteIfExists(new Directory(resolveFileUri(path)));
   },
 
-  async listFiles(path) {
-    const directory = new Directory(resolveFileUri(path));
-    return directory.exists ? listEntries(directory, path) : [];
-  },
+  listFiles,
 
   async getFreeBytes() {
     return Paths.availableDiskSpace;
