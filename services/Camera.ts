@@ -42,8 +42,8 @@ export interface CameraController {
   lockWhiteBalance(point: Point): Promise<WhiteBalanceGains | null>;
   /** Locks the white balance at earlier gains. Rejects if they belong to another device. */
   restoreWhiteBalance(gains: WhiteBalanceGains): Promise<void>;
-  /** Returns focus, exposure and white balance to automatic. */
-  releaseLocks(): Promise<void>;
+  /** Returns white balance to automatic, and keeps the AE/AF lock. */
+  unlockWhiteBalance(): Promise<void>;
 }
 
 /** Each start of the camera yields a new controller, with nothing locked. */

@@ -1,4 +1,4 @@
-/** Device axes: x points right, y toward the top edge, and z out of the screen. */
+/** The axes turn with the interface: x points right, y up, and z out of the screen. */
 export interface Vector3 {
   x: number;
   y: number;

@@ -36,7 +36,7 @@ function createController(simulator: CameraSimulator): CameraController {
         ? null
         : {deviceId: DEVICE_ID, redGain: 1, greenGain: 1, blueGain: 1},
     restoreWhiteBalance: async () => {},
-    releaseLocks: async () => {},
+    unlockWhiteBalance: async () => {},
   };
 }
 

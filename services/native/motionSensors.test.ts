@@ -11,6 +11,16 @@ jest.mock('expo-sensors', () => {
   return {Accelerometer: createSensor(), DeviceMotion: createSensor()};
 });
 
+let mockOrientation = 'up';
+jest.mock('react-native-vision-camera', () => ({
+  VisionCamera: {
+    createOrientationManager: () => ({
+      startOrientationUpdates: onChanged => onChanged(mockOrientation),
+      stopOrientationUpdates: () => {},
+    }),
+  },
+}));
+
 const SCREEN_UP = {
   x: expect.closeTo(0),
   y: expect.closeTo(0),
@@ -36,7 +46,10 @@ async function emitMeasurement(sensor, measurement) {
   sensor.addListener.mock.lastCall[0](measurement);
 }
 
-afterEach(() => jest.clearAllMocks());
+afterEach(() => {
+  jest.clearAllMocks();
+  mockOrientation = 'up';
+});
 
 it('separates gravity from the movement of the hand', async () => {
   await emitMeasurement(DeviceMotion, {
@@ -93,6 +106,25 @@ it.each([
       gravity: SCREEN_UP,
       rotationRate: 0,
     });
+  },
+);
+
+it.each([
+  ['ios', 'left'],
+  ['android', 'right'],
+])(
+  'follows the interface of a tablet turned counterclockwise on %s',
+  async (platform, orientation) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    mockOrientation = orientation;
+
+    await emitMeasurement(DeviceMotion, {
+      acceleration: {x: 0, y: 0, z: 0},
+      accelerationIncludingGravity: {x: -9.81, y: 0, z: 0},
+      rotationRate: {alpha: 0, beta: 0, gamma: 0},
+    });
+
+    expect(listener.onSample.mock.lastCall[0].gravity.y).toBeCloseTo(-1);
   },
 );
 

@@ -5,6 +5,7 @@ import {
   type DeviceMotionMeasurement,
 } from 'expo-sensors';
 import {Platform} from 'react-native';
+import {VisionCamera, type CameraOrientation} from 'react-native-vision-camera';
 import type {
   MotionListener,
   MotionSample,
@@ -52,6 +53,22 @@ function convertAcceleration({
   return {gravity: {x: sign * x, y: sign * y, z: sign * z}, rotationRate: 0};
 }
 
+/** Converts from the device's axes to those of the interface, which rotates on a tablet. */
+function rotateSample(
+  {gravity, rotationRate}: MotionSample,
+  orientation: CameraOrientation,
+): MotionSample {
+  // A device turned counterclockwise is `right` on Android and `left` on iOS.
+  const orientationsByQuarterTurn =
+    Platform.OS === 'android'
+      ? ['up', 'right', 'down', 'left']
+      : ['up', 'left', 'down', 'right'];
+  const angle = (orientationsByQuarterTurn.indexOf(orientation) * Math.PI) / 2;
+  const x = gravity.x * Math.cos(angle) - gravity.y * Math.sin(angle);
+  const y = gravity.x * Math.sin(angle) + gravity.y * Math.cos(angle);
+  return {gravity: {x, y, z: gravity.z}, rotationRate};
+}
+
 /** DeviceMotion needs a gyroscope, which some Android phones lack. */
 async function startSensors(
   listener: MotionListener,
@@ -77,7 +94,20 @@ async function startSensors(
 
 export const motionSensors: MotionSensors = {
   subscribe(listener) {
-    const pendingSubscription = startSensors(listener);
-    return async () => (await pendingSubscription)?.remove();
+    // On iOS, DeviceMotion's own `orientation` is that of the device and not of the interface.
+    const orientationManager =
+      VisionCamera.createOrientationManager('interface');
+    let orientation: CameraOrientation = 'up';
+    orientationManager.startOrientationUpdates(nextOrientation => {
+      orientation = nextOrientation;
+    });
+    const pendingSubscription = startSensors({
+      onSample: sample => listener.onSample(rotateSample(sample, orientation)),
+      onUnavailable: listener.onUnavailable,
+    });
+    return async () => {
+      orientationManager.stopOrientationUpdates();
+      (await pendingSubscription)?.remove();
+    };
   },
 };

@@ -66,7 +66,7 @@ export function DeviceView({
     }
     const controller = createController(view, nativeController, photoOutput);
     // An iOS device keeps its locks from one session to the next. Later calls queue behind this one.
-    controller.releaseLocks().catch(ignoreCancellation);
+    nativeController.resetFocus().catch(ignoreCancellation);
     onStateChange({status: 'running', controller});
   }, [view, nativeController, status, photoOutput, onStateChange]);
 

@@ -73,9 +73,12 @@ export function createController(
       await nativeController.setWhiteBalanceLocked(gains);
     },
 
-    async releaseLocks() {
-      lockedPoint = null;
+    async unlockWhiteBalance() {
+      // The library can only reset all three modes together.
       await nativeController.resetFocus();
+      if (lockedPoint) {
+        await view.focusTo(lockedPoint, {...LOCK_OPTIONS, modes});
+      }
     },
   };
 }
