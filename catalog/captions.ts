@@ -11,7 +11,7 @@ const MILLIMETERS_PER_UNIT: Record<LengthUnit, number> = {
 
 const EIGHTH_GLYPHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 const INCH_DENOMINATORS = [8, 16, 32, 64];
-const MAX_DECIMAL_PLACES = 4;
+const MAX_DECIMAL_PLACES = 6;
 
 /** Below this length an eighth of an inch is too coarse, as for a stamp. */
 const SMALL_LENGTH_INCHES = 4;

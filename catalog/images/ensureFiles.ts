@@ -41,12 +41,29 @@ async function renderVersion(
   return bytes;
 }
 
-/** Renders a missing thumbnail again. Its bytes, and so its path, can differ from another device's. */
+/** Returns whether the sync server supplied the file. */
+async function tryDownloadFile(
+  {remoteLibrary}: Catalog,
+  path: string,
+): Promise<boolean> {
+  if (!remoteLibrary || !(await remoteLibrary.isSyncEnabled())) {
+    return false;
+  }
+  const [{status}] = await Promise.allSettled([
+    remoteLibrary.downloadFile(path),
+  ]);
+  return status === 'fulfilled';
+}
+
+/** Downloads a missing thumbnail, or else renders it again, which can change its bytes and so its path. */
 export async function ensureThumbnail(
   catalog: Catalog,
   version: ImageVersion,
 ): Promise<ImageVersion> {
-  if (await catalog.files.hasFile(version.thumbPath)) {
+  if (
+    (await catalog.files.hasFile(version.thumbPath)) ||
+    (await tryDownloadFile(catalog, version.thumbPath))
+  ) {
     return version;
   }
   const bytes = await renderVersion(catalog, version, getThumbnailOutput);

@@ -16,6 +16,8 @@ export interface SyncMetadata {
   syncState: Exclude<SyncState, 'conflict'>;
   /** The server revision that the content started from, or 0. */
   baseRevision: number;
+  /** Absent for a user's edit. `workPurge` marks a tombstone that followed its work's, and `resend` content that the server needs again. */
+  writeReason?: 'workPurge' | 'resend';
 }
 
 export interface StoredRecord<
@@ -44,6 +46,7 @@ export async function selectRecords<Type extends RecordType>(
     updatedAt: row.updatedAt,
     syncState: row.syncState,
     baseRevision: row.baseRevision,
+    writeReason: row.writeReason ?? undefined,
     data: row.purged ? null : decodeRow<RecordData[Type]>(columns, row),
   }));
 }

@@ -1,4 +1,5 @@
 import {boolean, number, object, string, tuple, type Schema} from 'yup';
+import {MAX_OUTPUT_LONG_EDGE_PX} from '../../imaging/limits';
 import {ADJUSTMENT_RANGES, type RotationDegrees} from '../../imaging/types';
 import {
   CERTIFICATE_PATH_PATTERN,
@@ -18,7 +19,6 @@ import {
 
 /** A record from another device must not be refused because this device's clock is behind. */
 const LATEST_CURRENT_YEAR = 9998;
-const MAX_IMAGE_EDGE_PX = 65535;
 
 const idSchema = string()
   .defined()
@@ -40,11 +40,7 @@ function createRangeSchema({
   return number().defined().min(min).max(max);
 }
 
-const pixelLengthSchema = number()
-  .defined()
-  .integer()
-  .min(1)
-  .max(MAX_IMAGE_EDGE_PX);
+const pixelLengthSchema = number().defined().integer().min(1);
 const cornerSchema = object({
   x: createRangeSchema({min: 0, max: 1}),
   y: createRangeSchema({min: 0, max: 1}),
@@ -62,7 +58,7 @@ const workSchema = workFieldsSchema.shape({
 });
 
 const RECORD_SCHEMAS: {[Type in RecordType]: Schema<RecordData[Type]>} = {
-  work: workSchema,
+  work: workSchema.test(work => work.deleted === (work.deletedAt !== null)),
   stage: stageLabelSchema.shape({
     id: idSchema,
     workId: idSchema,
@@ -80,8 +76,8 @@ const RECORD_SCHEMAS: {[Type in RecordType]: Schema<RecordData[Type]>} = {
     rawPath: string().defined().matches(RAW_PATH_PATTERN),
     correctedPath: string().defined().matches(CORRECTED_PATH_PATTERN),
     thumbPath: string().defined().matches(THUMBNAIL_PATH_PATTERN),
-    widthPx: pixelLengthSchema,
-    heightPx: pixelLengthSchema,
+    widthPx: pixelLengthSchema.max(MAX_OUTPUT_LONG_EDGE_PX),
+    heightPx: pixelLengthSchema.max(MAX_OUTPUT_LONG_EDGE_PX),
     corners: tuple([
       cornerSchema,
       cornerSchema,

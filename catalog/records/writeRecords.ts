@@ -34,6 +34,7 @@ export function putRecord<Type extends RecordType>(
     updatedAt,
     syncState,
     baseRevision,
+    writeReason: record.writeReason ?? null,
     purged: data ? 0 : 1,
   });
 }
@@ -43,6 +44,7 @@ async function writeLocalChange<Type extends RecordType>(
   type: Type,
   id: string,
   data: RecordData[Type] | null,
+  writeReason?: SyncMetadata['writeReason'],
 ): Promise<void> {
   const {now} = transaction;
   const [previous] = await transaction.selectRows<
@@ -57,6 +59,7 @@ async function writeLocalChange<Type extends RecordType>(
     id,
     data,
     baseRevision,
+    writeReason,
     updatedAt: previous ? getTimeAfter(previous.updatedAt, now) : now,
     syncState: getUnsentState(baseRevision),
   });
@@ -80,10 +83,11 @@ export async function purgeRecords(
   type: RecordType,
   condition: string,
   parameters: SqlValue[],
+  writeReason?: SyncMetadata['writeReason'],
 ): Promise<string[]> {
   const matches = await selectData(transaction, type, condition, parameters);
   for (const {id} of matches) {
-    await writeLocalChange(transaction, type, id, null);
+    await writeLocalChange(transaction, type, id, null, writeReason);
   }
   return matches.flatMap(data => getFilePaths(type, data));
 }

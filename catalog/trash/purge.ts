@@ -7,7 +7,7 @@ import {getFilePaths} from '../records/recordTypes';
 import {getUnsentState, purgeRecords, putRecord} from '../records/writeRecords';
 import {listTrash} from './trash';
 
-const CHILD_TYPES = [
+export const CHILD_TYPES = [
   'stage',
   'imageVersion',
   'workCollection',
@@ -49,7 +49,13 @@ export async function purgeWorkChildren(
   const paths = await deleteLocalChildren(transaction, workId);
   for (const type of CHILD_TYPES) {
     paths.push(
-      ...(await purgeRecords(transaction, type, 'workId = ?', [workId])),
+      ...(await purgeRecords(
+        transaction,
+        type,
+        'workId = ?',
+        [workId],
+        'workPurge',
+      )),
     );
   }
   return paths;

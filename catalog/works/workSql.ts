@@ -22,4 +22,7 @@ export const SYNC_STATE_SQL = `CASE
     SELECT 1 FROM works AS other
     WHERE other.inventoryKey = works.inventoryKey AND other.deleted = 0 AND other.rowid != works.rowid
   ) THEN 'conflict'
+  WHEN works.syncState = 'synced' AND EXISTS (
+    SELECT 1 FROM image_versions WHERE workId = works.id AND syncState != 'synced'
+  ) THEN 'pending'
   ELSE works.syncState END`;

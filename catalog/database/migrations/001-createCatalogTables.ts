@@ -7,7 +7,8 @@ export const SYNC_COLUMNS = `
   updatedAt TEXT NOT NULL,
   purged INTEGER NOT NULL,
   syncState TEXT NOT NULL,
-  baseRevision INTEGER NOT NULL`;
+  baseRevision INTEGER NOT NULL,
+  writeReason TEXT`;
 
 // Synchronized tables have no foreign keys or unique indexes, because one
 // early child or duplicate would block a pulled page forever.
