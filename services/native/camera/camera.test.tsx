@@ -2,7 +2,11 @@ import {act, render} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
 import {Platform} from 'react-native';
 import * as VisionCamera from 'react-native-vision-camera';
+import {scheduleOnRN} from 'react-native-worklets';
+import {renderFrame} from '../../../dev/camera/renderShot';
 import {createFrameAnalyzer} from '../../../imaging/frames/createFrameAnalyzer';
+import {createTestCameraSimulator} from '../../../test/createTestCameraSimulator';
+import {createIsolatedRuntime} from '../../../test/worklets/createIsolatedRuntime';
 import {camera} from './camera';
 
 jest.mock('react-native-vision-camera', () => ({
@@ -233,6 +237,15 @@ describe('metering', () => {
     );
   });
 
+  it('renews the AE/AF lock when white balance returns to automatic', async () => {
+    const {controller, focusTo} = await startCamera(IPHONE_WIDE);
+    await controller.lockFocusAt(POINT);
+
+    await controller.unlockWhiteBalance();
+
+    expect(focusTo.mock.calls[1]).toEqual(focusTo.mock.calls[0]);
+  });
+
   it('restores the locked gains in a later iOS session', async () => {
     const gains = await (
       await startCamera(IPHONE_WIDE)
@@ -310,6 +323,44 @@ describe('frames', () => {
       expect(Math.hypot(red - 200, green - 100, blue - 50)).toBeLessThan(2);
     },
   );
+
+  it('detects and then tracks a work from serialized code in an isolated runtime', async () => {
+    const simulator = createTestCameraSimulator();
+    await simulator.updateScene({distance: 1.25, glare: 0.5});
+    const {luma, chromaBlue, ...layout} = renderFrame(simulator.shot, {
+      width: 120,
+      height: 160,
+    });
+    const planes = [luma, chromaBlue].map(({data, rowStride}) => ({
+      bytesPerRow: rowStride,
+      getPixelBuffer: () => data.buffer,
+    }));
+    const frame = {
+      ...layout,
+      pixelFormat: 'yuv-420-8-bit-full',
+      getPlanes: () => planes,
+      dispose: jest.fn(),
+    };
+    const onAnalysis = jest.fn();
+    await startCamera(IPHONE_WIDE, {
+      frameListener: {
+        analyzeFrame: createFrameAnalyzer({x: 0.5, y: 0.1}),
+        onAnalysis,
+      },
+    });
+    const {onFrame} = VisionCamera.useFrameOutput.mock.lastCall[0];
+    const runtime = createIsolatedRuntime([frame, scheduleOnRN, onAnalysis]);
+
+    runtime.runTaskSync(onFrame, frame);
+    runtime.runTaskSync(onFrame, frame);
+
+    const {work} = onAnalysis.mock.calls[1][0];
+    expect(work.corners[0]).toEqual({
+      x: expect.closeTo(0.1, 1),
+      y: expect.closeTo(0.275, 1),
+    });
+    expect(work.glareFraction).toBeGreaterThan(0.02);
+  });
 
   it('returns the buffer to the camera when the analysis throws', async () => {
     const analyzeFrame = () => {
