@@ -16,6 +16,7 @@ const {
   JsiSkSurface,
 } = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface');
 const {disableColorManagement} = require('./disableColorManagement');
+const {encodeWithoutProfile} = require('./encodeWithoutProfile');
 
 /** The limit of the weakest supported GPUs. */
 const MAX_TEXTURE_EDGE_PX = 4096;
@@ -53,6 +54,9 @@ function createSurface(width, height, isDisplayP3) {
     readUnconvertedPixels(canvas.ref, colorSpace, x, y, imageInfo);
   if (!isDisplayP3) {
     disableColorManagement(canvas, Skia);
+    const makeSnapshot = surface.makeImageSnapshot.bind(surface);
+    surface.makeImageSnapshot = bounds =>
+      encodeWithoutProfile(makeSnapshot(bounds));
   }
   surface.getCanvas = () => canvas;
   surface.dispose = () => {
@@ -80,6 +84,13 @@ JsiSkImage.prototype.readPixels = function (
     y,
     imageInfo,
   );
+};
+
+// An image that is made from pixels has no color space.
+const makeImage = Skia.Image.MakeImage.bind(Skia.Image);
+Skia.Image.MakeImage = (imageInfo, data, bytesPerRow) => {
+  const image = makeImage(imageInfo, data, bytesPerRow);
+  return image && encodeWithoutProfile(image);
 };
 
 // A view's offset and length are ignored.
