@@ -5,7 +5,7 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
-import {findDevelopmentModules} from './findDevelopmentModules';
+import {checkBundleSources} from './checkBundleSources';
 
 type Platform = 'android' | 'ios';
 
@@ -44,25 +44,8 @@ function writeBundle(platform: Platform, bundlePath: string): void {
   ]);
 }
 
-function checkModules(bundlePath: string): void {
-  const {sources}: {sources: string[]} = JSON.parse(
-    readFileSync(`${bundlePath}.map`, 'utf8'),
-  );
-
-  // With another path format, the search below would find nothing and pass.
-  const entryPath = path.join(PROJECT_ROOT, 'index.js');
-  if (!sources.includes(entryPath)) {
-    throw new Error(
-      `Expected ${entryPath} in the sources of ${bundlePath}.map`,
-    );
-  }
-
-  const developmentModules = findDevelopmentModules(sources, PROJECT_ROOT);
-  if (developmentModules.length > 0) {
-    throw new Error(
-      `${bundlePath} contains development modules: ${developmentModules.join(', ')}`,
-    );
-  }
+function readBundleSources(bundlePath: string): string[] {
+  return JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
 }
 
 function compileBundle(bundlePath: string, bytecodePath: string): void {
@@ -84,7 +67,7 @@ function buildReleaseBundle(platform: Platform): void {
   mkdirSync(outputDirectory, {recursive: true});
 
   writeBundle(platform, bundlePath);
-  checkModules(bundlePath);
+  checkBundleSources(readBundleSources(bundlePath));
   compileBundle(bundlePath, bytecodePath);
 
   const sizeMegabytes = statSync(bytecodePath).size / BYTES_PER_MEGABYTE;
