@@ -20,7 +20,9 @@ CREATE TABLE saved_documents (
   id TEXT NOT NULL PRIMARY KEY,
   kind TEXT NOT NULL,
   title TEXT NOT NULL,
+  -- Set for a document of a single work, which is deleted with that work.
   workId TEXT,
+  workIds TEXT NOT NULL DEFAULT '[]',
   path TEXT NOT NULL,
   createdAt TEXT NOT NULL
 );
