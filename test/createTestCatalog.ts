@@ -37,6 +37,9 @@ function createResizingProcessor(files: FileStorage): ImageProcessor {
         hasGlare: false,
       };
     },
+    async detectOutlines() {
+      return [];
+    },
     async readPixels(path, maxLongEdgePx) {
       const {data, info} = await sharp(await files.readBytes(path))
         .resize(maxLongEdgePx, maxLongEdgePx, {
