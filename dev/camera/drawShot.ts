@@ -1,5 +1,6 @@
 import {
   BlurStyle,
+  ClipOp,
   FilterMode,
   MipmapMode,
   Skia,
@@ -10,7 +11,7 @@ import {
   type SkRect,
 } from '@shopify/react-native-skia';
 import {getContainedRect} from '../../imaging/frames/frameMapping';
-import type {Point, Size} from '../../imaging/types';
+import type {Size} from '../../imaging/types';
 import type {Scene} from './scene';
 
 /** Everything that decides the picture at one instant. */
@@ -97,20 +98,34 @@ function createImagePaint(
   return paint;
 }
 
-function createGlowPaint(center: Point, radius: number): SkPaint {
+function createSoftPaint(color: string, blurSigma: number): SkPaint {
   const paint = Skia.Paint();
-  paint.setShader(
-    Skia.Shader.MakeRadialGradient(
-      center,
-      radius,
-      ['#FFFFFF', '#FFFFFF', '#FFFFFF70', '#FFFFFF00'].map(color =>
-        Skia.Color(color),
-      ),
-      [0, 0.36, 0.62, 1],
-      TileMode.Clamp,
-    ),
+  paint.setColor(Skia.Color(color));
+  paint.setMaskFilter(
+    Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true),
   );
   return paint;
+}
+
+/** A lamp's reflection: a clipped core in a wide halo. */
+function drawGlare(
+  canvas: SkCanvas,
+  artworkRect: SkRect,
+  strength: number,
+): void {
+  const {width, height} = artworkRect;
+  const [x, y] = [0.18 * width, -0.14 * height];
+  const radius = 0.2 * Math.sqrt(width * height * strength);
+  canvas.save();
+  canvas.clipRect(artworkRect, ClipOp.Intersect, true);
+  canvas.drawCircle(
+    x,
+    y,
+    1.4 * radius,
+    createSoftPaint('#FFFFFF', 0.45 * radius),
+  );
+  canvas.drawCircle(x, y, radius, createSoftPaint('#FFFFFF', 0.2 * radius));
+  canvas.restore();
 }
 
 function drawArtwork(canvas: SkCanvas, image: SkImage, shot: Shot): void {
@@ -119,22 +134,14 @@ function drawArtwork(canvas: SkCanvas, image: SkImage, shot: Shot): void {
     FIELD,
   );
   const rect = Skia.XYWHRect(-width / 2, -height / 2, width, height);
-  const shadowPaint = Skia.Paint();
-  shadowPaint.setColor(Skia.Color('#00000048'));
-  shadowPaint.setMaskFilter(
-    Skia.MaskFilter.MakeBlur(BlurStyle.Normal, 3, true),
-  );
+  const shadowPaint = createSoftPaint('#00000048', 3);
   canvas.drawRect(
     Skia.XYWHRect(rect.x + 1, rect.y + 3, width, height),
     shadowPaint,
   );
   canvas.drawRect(rect, createImagePaint(image, rect, shot));
   if (shot.scene.glare > 0) {
-    const radius = 0.45 * Math.sqrt(width * height * shot.scene.glare);
-    canvas.drawRect(
-      rect,
-      createGlowPaint({x: 0.18 * width, y: -0.14 * height}, radius),
-    );
+    drawGlare(canvas, rect, shot.scene.glare);
   }
 }
 

@@ -8,14 +8,18 @@ export const SURFACES = {
   floor: {imagePath: 'surfaces/concrete-floor.jpg', pitchDegrees: 90},
 };
 
-export type CameraFault =
-  | 'none'
-  | 'noCamera'
-  | 'startFailure'
-  | 'interruption'
-  | 'captureFailure'
-  | 'noMotionSensors'
-  | 'noWhiteBalanceGains';
+/** With `noWhiteBalanceGains`, the camera cannot restore a white balance lock, as on Android. */
+export const CAMERA_FAULTS = [
+  'none',
+  'noCamera',
+  'startFailure',
+  'interruption',
+  'captureFailure',
+  'noMotionSensors',
+  'noWhiteBalanceGains',
+] as const;
+
+export type CameraFault = (typeof CAMERA_FAULTS)[number];
 
 /** What is in front of the simulated phone, and how it is held. */
 export interface Scene {
