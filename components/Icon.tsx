@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import type {ColorRole} from '../helpers/theme';
+import {useTheme} from '../helpers/useTheme';
+import {ICON_PATHS, type IconName} from './iconPaths';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorRole;
+}
+
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: IconProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={ICON_PATHS[name]}
+          fill="none"
+          stroke={colors[color]}
+          strokeWidth={1.6}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {radii, shadows, spacing} from '../helpers/theme';
+import {createThemedStyles} from '../helpers/useTheme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+const SEGMENT_INSET_PT = 3;
+
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useThemedStyles();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}>
+            <View
+              style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="label"
+                align="center"
+                color={isSelected ? 'text' : 'textSecondary'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useThemedStyles = createThemedStyles(({colors}) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  target: {flexGrow: 1, padding: SEGMENT_INSET_PT},
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input - SEGMENT_INSET_PT,
+  },
+  selectedSegment: {
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.control,
+  },
+}));

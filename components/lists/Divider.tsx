@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../helpers/useTheme';
+
+export function Divider(): ReactElement {
+  return <View style={useThemedStyles().line} />;
+}
+
+const useThemedStyles = createThemedStyles(({colors}) => ({
+  line: {height: 1, backgroundColor: colors.border},
+}));

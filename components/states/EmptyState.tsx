@@ -1,0 +1,51 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../helpers/theme';
+import {Text} from '../Text';
+import {FramesIllustration} from './FramesIllustration';
+
+interface EmptyStateProps {
+  title: string;
+  description: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+/** Fills a scrolling screen that has nothing to show, and says why. */
+export function EmptyState({
+  title,
+  description,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <FramesIllustration />
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {description}
+        </Text>
+      </View>
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xxl,
+  },
+  texts: {
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: 300,
+    marginTop: spacing.xxl + spacing.sm,
+    marginBottom: spacing.xl,
+  },
+  buttons: {gap: spacing.md, width: '100%', maxWidth: 250},
+});

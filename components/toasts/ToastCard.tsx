@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  darkTheme,
+  MAX_CONTENT_WIDTH_PT,
+  radii,
+  shadows,
+  spacing,
+} from '../../helpers/theme';
+import {ThemeContext} from '../../helpers/useTheme';
+import type {Toast} from '../../store/toast';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+
+const TONE_ICONS = {
+  success: {name: 'check', color: 'success'},
+  error: {name: 'warning', color: 'danger'},
+  info: {name: 'info', color: 'text'},
+} as const;
+
+/** Dark in both themes, so that it stands out from the screen. */
+export function ToastCard({toast}: {toast: Toast}): ReactElement {
+  return (
+    <ThemeContext value={darkTheme}>
+      <View style={styles.card}>
+        <Icon {...TONE_ICONS[toast.tone]} />
+        <Text numberOfLines={6} style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Text variant="action" color="accent">
+            {toast.action.label}
+          </Text>
+        )}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH_PT,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.group,
+    backgroundColor: darkTheme.colors.surfaceRaised,
+    boxShadow: shadows.floating,
+  },
+  message: {flex: 1},
+});
