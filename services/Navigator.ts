@@ -23,7 +23,7 @@ export interface Navigator {
     Component: ComponentType<Props>,
   ): void;
   /** On Android `listener` runs again when the system recreates the activity. */
-  subscribeToLaunch(listener: () => void): () => void;
+  subscribeToLaunch(listener: () => void): void;
   showSingleRoot(screen: ScreenRequest): Promise<void>;
   showMenuRoot(screen: ScreenRequest, menu: ScreenRequest): Promise<void>;
   /** Replaces everything in the stack beside the menu. */

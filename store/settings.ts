@@ -1,5 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {LengthUnit} from '../catalog/types';
+import type {ExportSettings} from '../exporting/exportImages';
+import {
+  DEFAULT_SUBMISSION_SETTINGS,
+  type SubmissionSettings,
+} from '../exporting/submission/submissionSettings';
 import type {AppearanceSetting} from '../helpers/theme';
 
 export interface Settings {
@@ -11,6 +16,8 @@ export interface Settings {
   autoCapture: boolean;
   histogram: boolean;
   grid: boolean;
+  exportSettings: ExportSettings;
+  submissionSettings: SubmissionSettings;
   syncEnabled: boolean;
   uploadsOnWifiOnly: boolean;
   /** `null` selects the address that the app was built with. */
@@ -26,6 +33,8 @@ const DEFAULT_SETTINGS: Settings = {
   autoCapture: false,
   histogram: false,
   grid: false,
+  exportSettings: {format: 'png', longEdgePx: null},
+  submissionSettings: DEFAULT_SUBMISSION_SETTINGS,
   syncEnabled: false,
   uploadsOnWifiOnly: true,
   syncServerUrl: null,

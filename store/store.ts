@@ -23,6 +23,8 @@ export type StoreState = {
 
 export type AppStore = Store<StoreState> & {
   dispatch: ThunkDispatch<StoreState, AppContext, UnknownAction>;
+  /** Writes changed settings now. Otherwise a timer writes them. */
+  flushSettings: () => Promise<void>;
 };
 
 /** Resolves when the saved settings have been loaded. */
@@ -33,7 +35,7 @@ export function createAppStore(context: AppContext): Promise<AppStore> {
       // With a timeout, a slow read would reset the settings to their defaults.
       settings: persistReducer(
         {
-          key: 'settings',
+          key: settingsSlice.name,
           storage: context.services.settingsStorage,
           timeout: 0,
         },
@@ -49,7 +51,9 @@ export function createAppStore(context: AppContext): Promise<AppStore> {
         immutableCheck: false,
       }).concat(api.middleware),
   });
-  return new Promise(resolve =>
-    persistStore(store, null, () => resolve(store)),
-  );
+  return new Promise(resolve => {
+    const persistor = persistStore(store, null, () =>
+      resolve({...store, flushSettings: persistor.flush}),
+    );
+  });
 }

@@ -1,6 +1,6 @@
-import {defineMessages} from 'react-intl';
+import type {MessageTable} from '../../i18n/MessageTable';
 
-export const messages = defineMessages({
+export const messages = {
   title: {
     id: 'welcome.title',
     defaultMessage: 'Every work you make, on record.',
@@ -15,4 +15,4 @@ export const messages = defineMessages({
     id: 'welcome.privacy',
     defaultMessage: 'No account. Your work stays on this phone.',
   },
-});
+} satisfies MessageTable;

@@ -1,0 +1,3 @@
+export interface ArchiveRouteParams {
+  RestoreArchive: undefined;
+}

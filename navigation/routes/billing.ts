@@ -1,0 +1,5 @@
+export interface BillingRouteParams {
+  /** `onEntitled` continues the action that needed Studio, after the Paywall has closed. */
+  Paywall: {onEntitled?: () => void};
+  Presets: undefined;
+}

@@ -1,0 +1,5 @@
+import type {CaptureTarget} from '../../catalog/captures/pendingCaptures';
+
+export interface CaptureRouteParams {
+  Capture: {target: CaptureTarget};
+}

@@ -1,0 +1,5 @@
+export interface DocumentsRouteParams {
+  Studio: undefined;
+  ScanLabel: undefined;
+  Documents: {workIds: string[]};
+}

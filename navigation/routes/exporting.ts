@@ -1,0 +1,4 @@
+export interface ExportingRouteParams {
+  Export: {workIds: string[]};
+  Submission: {workIds: string[]};
+}

@@ -1,0 +1,3 @@
+export interface SyncRouteParams {
+  RestoreLibrary: undefined;
+}

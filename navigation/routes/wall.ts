@@ -1,0 +1,3 @@
+export interface WallRouteParams {
+  PlaceOnWall: {workId: string};
+}

@@ -1,0 +1,3 @@
+import type {ArchiveServices} from '../../groups/archive';
+
+export const archiveServices: ArchiveServices = {};

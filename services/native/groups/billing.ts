@@ -1,0 +1,3 @@
+import type {BillingServices} from '../../groups/billing';
+
+export const billingServices: BillingServices = {};

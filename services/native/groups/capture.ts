@@ -1,0 +1,3 @@
+import type {CaptureServices} from '../../groups/capture';
+
+export const captureServices: CaptureServices = {};

@@ -1,0 +1,3 @@
+import type {DocumentsServices} from '../../groups/documents';
+
+export const documentsServices: DocumentsServices = {};

@@ -1,0 +1,3 @@
+import type {SyncServices} from '../../groups/sync';
+
+export const syncServices: SyncServices = {};

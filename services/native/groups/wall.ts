@@ -1,0 +1,3 @@
+import type {WallServices} from '../../groups/wall';
+
+export const wallServices: WallServices = {};

@@ -1,0 +1,3 @@
+import type {WorksServices} from '../../groups/works';
+
+export const worksServices: WorksServices = {};

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from '../../components/IconButton';
+import {shadows, spacing} from '../../helpers/theme';
+import {createThemedStyles} from '../../helpers/useTheme';
+import {useAddPhoto} from '../../components/add-photo/useAddPhoto';
+import {messages} from './messages';
+
+const BUTTON_SIZE_PT = 60;
+export const ADD_BUTTON_CLEARANCE_PT = BUTTON_SIZE_PT + spacing.md;
+
+export function AddButton(): ReactElement {
+  const {formatMessage} = useIntl();
+  const styles = useThemedStyles();
+  const insets = useSafeAreaInsets();
+  const {chooseSource} = useAddPhoto();
+  const title = formatMessage(messages.add);
+  return (
+    <IconButton
+      icon="plus"
+      color="background"
+      accessibilityLabel={title}
+      onPress={() => chooseSource(title, {kind: 'newWork'})}
+      style={[styles.button, {bottom: insets.bottom + spacing.md}]}
+    />
+  );
+}
+
+const useThemedStyles = createThemedStyles(({colors}) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.screen,
+    width: BUTTON_SIZE_PT,
+    height: BUTTON_SIZE_PT,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,69 @@
+import {memo, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import type {WorkTile} from '../../catalog/library/workTiles';
+import {SelectionMark} from '../../components/SelectionMark';
+import {StatusChip} from '../../components/StatusChip';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {ArtworkImage} from '../../components/works/ArtworkImage';
+import {spacing} from '../../helpers/theme';
+import {statusMessages} from '../../i18n/workMessages';
+
+interface WorkCardProps {
+  tile: WorkTile;
+  /** `undefined` while the user is not selecting. */
+  isSelected: boolean | undefined;
+  onPress: (workId: string) => void;
+  onLongPress: (workId: string) => void;
+}
+
+export const WorkCard = memo(
+  ({tile, isSelected, onPress, onLongPress}: WorkCardProps): ReactElement => {
+    const {formatMessage} = useIntl();
+    const isSelecting = isSelected !== undefined;
+    const label = [
+      tile.title,
+      tile.year,
+      formatMessage(statusMessages[tile.status]),
+    ]
+      .filter(Boolean)
+      .join(', ');
+    return (
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={() => onPress(tile.id)}
+        onLongPress={() => onLongPress(tile.id)}>
+        <ArtworkImage image={tile.thumbnail} />
+        {isSelecting && (
+          <View style={styles.mark}>
+            <SelectionMark isSelected={isSelected} />
+          </View>
+        )}
+        <Text variant="workTitle" numberOfLines={2} style={styles.title}>
+          {tile.title}
+        </Text>
+        <View style={styles.facts}>
+          <StatusChip status={tile.status} />
+          <Text variant="caption" color="textSecondary" style={styles.year}>
+            {tile.year}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  mark: {position: 'absolute', top: spacing.sm, right: spacing.sm},
+  title: {marginTop: spacing.sm, marginBottom: spacing.xs},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  year: {marginStart: 'auto'},
+});
