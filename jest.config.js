@@ -1,6 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   '@formatjs',
   '@gorhom',
+  '@kayahr',
   '@react-native',
   '@reactvision',
   '@reduxjs',

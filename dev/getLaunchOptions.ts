@@ -1,0 +1,29 @@
+import type {LaunchOptions} from '@playwright/test';
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.flatMap(name =>
+      directories.map(directory => join(directory, name)),
+    ).find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  // Skia draws through WebGL, which a machine without a GPU provides in software.
+  return {
+    executablePath: findChromium(),
+    args: ['--enable-unsafe-swiftshader'],
+  };
+}

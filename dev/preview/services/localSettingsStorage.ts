@@ -1,0 +1,7 @@
+import type {SettingsStorage} from '../../../services/SettingsStorage';
+
+export const localSettingsStorage: SettingsStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};

@@ -1,0 +1,49 @@
+import type {Page} from '@playwright/test';
+import {join} from 'node:path';
+import {PreviewDriver} from '../PreviewDriver';
+import {findControlFaults} from './findControlFaults';
+
+export type Scenario = (session: ScreenshotSession) => Promise<void>;
+
+const TRANSITION_DURATION_MS = 400;
+
+export class ScreenshotSession extends PreviewDriver {
+  constructor(
+    page: Page,
+    private readonly previewUrl: string,
+    private readonly outputDirectory: string,
+  ) {
+    super(page);
+  }
+
+  async openFirstLaunch(): Promise<void> {
+    await this.page.goto(this.previewUrl);
+    await this.getControl('Start').waitFor();
+  }
+
+  async openEmptyLibrary(): Promise<void> {
+    await this.openFirstLaunch();
+    await this.pressControl('Start');
+    await this.waitForText('No works yet');
+  }
+
+  async openSampleLibrary(): Promise<void> {
+    await this.page.goto(`${this.previewUrl}&library=sample`);
+    await this.waitForText('Harbor at Dusk');
+  }
+
+  /** Writes `<screenName>-<stateName>-light.png` and its dark counterpart. */
+  async saveScreenshot(screenName: string, stateName: string): Promise<void> {
+    const name = `${screenName}-${stateName}`;
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({colorScheme});
+      await this.page.locator('#phone').screenshot({
+        path: join(this.outputDirectory, `${name}-${colorScheme}.png`),
+      });
+    }
+    for (const fault of await findControlFaults(this.screen)) {
+      console.warn(`${name}: ${fault}`);
+    }
+  }
+}

@@ -1,0 +1,3 @@
+export function createArchiveTestServices(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createBillingTestServices(_core) {
+  return {};
+}

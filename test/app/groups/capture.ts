@@ -1,0 +1,3 @@
+export function createCaptureTestServices(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createDocumentsTestServices(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createSyncTestServices(_core) {
+  return {};
+}

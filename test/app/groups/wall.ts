@@ -1,0 +1,3 @@
+export function createWallTestServices(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createWorksTestServices(_core) {
+  return {};
+}

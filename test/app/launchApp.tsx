@@ -1,0 +1,48 @@
+import {act, render} from '@testing-library/react-native';
+import {
+  ApplicationMock,
+  mockNativeComponents,
+} from 'react-native-navigation/Mock';
+import {writeSettings} from '../../dev/writeSettings';
+import {startApp} from '../../navigation/startApp';
+import {api} from '../../store/api';
+import {createAppContext} from '../../store/createAppContext';
+import {createTestServices} from './createTestServices';
+
+let stopRunningApp = null;
+
+afterEach(() => stopRunningApp?.());
+
+/** Returns `{services, catalog}` of a phone that has finished Welcome, for a test to fill before `launchApp`. */
+export async function createTestPhone(settings = {}) {
+  const services = await createTestServices();
+  await writeSettings(services.settingsStorage, {onboarded: true, ...settings});
+  return createAppContext(services);
+}
+
+/** Starts the whole app on `phone`. If it is running, it is stopped first, as when the system ends it. */
+export async function launchApp({services}) {
+  await stopRunningApp?.();
+  mockNativeComponents();
+
+  const session = await startApp(services);
+  const view = render(<ApplicationMock entryPoint={() => {}} />);
+
+  stopRunningApp = async () => {
+    stopRunningApp = null;
+    await session?.store.flushSettings();
+    session?.stopBackgroundTasks();
+    await act(async () => resetNavigationMock(services.navigator));
+    view.unmount();
+    session?.store.dispatch(api.util.resetApiState());
+  };
+  return session;
+}
+
+/** The mock's layout and open menu are module state, which would reach the next test. */
+async function resetNavigationMock(navigator) {
+  navigator.registerScreen('Blank', () => null);
+  const blankScreen = {name: 'Blank', props: {}, appearance: {}};
+  await navigator.showMenuRoot(blankScreen, blankScreen);
+  navigator.setMenuVisible(false);
+}
