@@ -1,5 +1,6 @@
 import type {CaptureTarget} from '../../catalog/captures/pendingCaptures';
 
 export interface CaptureRouteParams {
-  Capture: {target: CaptureTarget};
+  /** `batchId` continues a batch that is under review. */
+  Capture: {target: CaptureTarget; batchId?: string};
 }
