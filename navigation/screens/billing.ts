@@ -1,3 +1,6 @@
+import {Paywall} from '../../views/paywall/Paywall';
 import type {ScreenRegistry} from '../routes';
 
-export const billingScreens: Partial<ScreenRegistry> = {};
+export const billingScreens: Partial<ScreenRegistry> = {
+  Paywall: {Component: Paywall, presentation: 'modal'},
+};

@@ -1,1 +1,5 @@
-export interface BillingServices {}
+import type {BillingService} from '../BillingService';
+
+export interface BillingServices {
+  billing: BillingService;
+}

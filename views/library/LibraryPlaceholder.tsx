@@ -11,7 +11,7 @@ import {spacing} from '../../helpers/theme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {EmptyLibrary} from './EmptyLibrary';
 import {messages} from './messages';
-import type {LibraryWorks} from './useLibraryWorks';
+import type {LibraryWorks} from '../../components/works/useLibraryWorks';
 
 interface LibraryPlaceholderProps {
   works: LibraryWorks;

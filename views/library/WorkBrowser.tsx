@@ -14,7 +14,7 @@ import {LibraryHeader} from './LibraryHeader';
 import {LibraryPlaceholder} from './LibraryPlaceholder';
 import {SelectionActions} from './SelectionActions';
 import {SelectionHeader} from './SelectionHeader';
-import {useLibraryWorks} from './useLibraryWorks';
+import {useLibraryWorks} from '../../components/works/useLibraryWorks';
 import {useSelection} from './useSelection';
 import {WorkGrid} from './WorkGrid';
 

@@ -34,6 +34,7 @@ CREATE TABLE entitlement (
   productId TEXT NOT NULL,
   active INTEGER NOT NULL,
   expiresAt TEXT,
+  willRenew INTEGER NOT NULL,
   lastVerifiedAt TEXT NOT NULL
 );
 `;

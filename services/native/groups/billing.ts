@@ -1,3 +1,3 @@
 import type {BillingServices} from '../../groups/billing';
 
-export const billingServices: BillingServices = {};
+export const billingServices = {} as BillingServices;

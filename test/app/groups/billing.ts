@@ -1,3 +1,5 @@
-export function createBillingTestServices(_core) {
-  return {};
+import {FakeBilling} from '../../../dev/FakeBilling';
+
+export function createBillingTestServices({clock, settingsStorage}) {
+  return {billing: new FakeBilling(clock, settingsStorage)};
 }

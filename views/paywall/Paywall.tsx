@@ -1,0 +1,93 @@
+import {useState, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {Skeleton} from '../../components/states/Skeleton';
+import {DocumentsIllustration} from '../../components/studio/DocumentsIllustration';
+import {TextButton} from '../../components/TextButton';
+import {commonMessages} from '../../i18n/commonMessages';
+import type {RouteParams} from '../../navigation/routes';
+import {useListPlansQuery} from '../../store/entitlement';
+import {Benefits} from './Benefits';
+import {messages, outcomeDescriptions, outcomeTitles} from './messages';
+import {PlanOptions} from './PlanOptions';
+import {RenewalTerms} from './RenewalTerms';
+import {usePurchase} from './usePurchase';
+
+export function Paywall({onEntitled}: RouteParams['Paywall']): ReactElement {
+  const {formatMessage} = useIntl();
+  const {data: storePlans = [], isFetching, refetch} = useListPlansQuery();
+  const {outcome, isPurchasing, isRestoring, startPurchase, startRestore} =
+    usePurchase(onEntitled);
+  const [chosenProductId, setChosenProductId] = useState<string>();
+  const plans = [...storePlans].sort(
+    (first, second) => second.price - first.price,
+  );
+  const productId = chosenProductId ?? plans[0]?.productId;
+
+  function renderPlans(): ReactElement {
+    if (plans.length > 0) {
+      return (
+        <PlanOptions
+          plans={plans}
+          selectedProductId={productId}
+          onSelect={setChosenProductId}
+        />
+      );
+    }
+    if (isFetching) {
+      return <Skeleton heights={[62, 62]} />;
+    }
+    return (
+      <Banner
+        icon="warning"
+        iconColor="danger"
+        title={formatMessage(messages.plansFailedTitle)}
+        description={formatMessage(messages.plansFailedDescription)}
+        action={{label: formatMessage(commonMessages.retry), onPress: refetch}}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          trailing={
+            <TextButton
+              label={formatMessage(
+                isRestoring ? messages.restoring : messages.restore,
+              )}
+              color="text"
+              isDisabled={isPurchasing || isRestoring}
+              onPress={startRestore}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          {outcome && (
+            <Banner
+              icon="info"
+              title={formatMessage(outcomeTitles[outcome])}
+              description={formatMessage(outcomeDescriptions[outcome])}
+            />
+          )}
+          <Button
+            label={formatMessage(messages.subscribe)}
+            isBusy={isPurchasing}
+            isDisabled={plans.length === 0 || isRestoring}
+            onPress={() => startPurchase(productId)}
+          />
+        </>
+      }>
+      <DocumentsIllustration />
+      <Benefits />
+      {renderPlans()}
+      <RenewalTerms />
+    </Screen>
+  );
+}
