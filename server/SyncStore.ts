@@ -16,7 +16,7 @@ export interface LibraryStore {
   /** Returns the new library's ID. */
   createLibrary(recoveryKeyHash: string): Promise<string>;
   findLibraryId(recoveryKeyHash: string): Promise<string | undefined>;
-  setRecoveryKeyHash(libraryId: string, recoveryKeyHash: string): Promise<void>;
+  setRecoveryKeyHash(caller: Caller, recoveryKeyHash: string): Promise<void>;
   /** Returns the unused part of the library's quota. */
   getFreeBytes(libraryId: string): Promise<number>;
   /** Also deletes the library's devices, records and files. */

@@ -3,9 +3,14 @@ import type {SqlConnection} from '../../services/SqlConnection';
 import {NewerSchemaError} from '../errors';
 import {CREATE_CATALOG_TABLES} from './migrations/001-createCatalogTables';
 import {CREATE_STUDIO_TABLES} from './migrations/002-createStudioTables';
+import {CREATE_SYNC_TABLES} from './migrations/003-createSyncTables';
 
 /** The schema version is the number of migrations applied. Released entries never change. */
-const MIGRATIONS = [CREATE_CATALOG_TABLES, CREATE_STUDIO_TABLES];
+const MIGRATIONS = [
+  CREATE_CATALOG_TABLES,
+  CREATE_STUDIO_TABLES,
+  CREATE_SYNC_TABLES,
+];
 
 export type SqlExecutor = Pick<SqlConnection, 'runStatement' | 'selectRows'>;
 

@@ -92,10 +92,7 @@ export function addLibraryRoutes(
 
   scope.post('/sync/recovery-key', async ({caller}) => {
     const recoveryKey = createRecoveryKey();
-    await libraries.setRecoveryKeyHash(
-      caller.libraryId,
-      hashRecoveryKey(recoveryKey),
-    );
+    await libraries.setRecoveryKeyHash(caller, hashRecoveryKey(recoveryKey));
     return {recoveryKey};
   });
 

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Device} from '../../sync/protocol/types';
 import type {Caller, LibraryStore} from '../SyncStore';
 import type {FileVolume} from './FileVolume';
-import type {Database} from './database';
+import {type Database, withLibraryLock} from './database';
 
 /** Keeps most requests from writing to the devices table. */
 const LAST_SEEN_RESOLUTION_MS = 60_000;
@@ -43,15 +43,28 @@ export class PostgresLibraryStore implements LibraryStore {
     return library?.id;
   }
 
-  async setRecoveryKeyHash(
-    libraryId: string,
+  setRecoveryKeyHash(
+    {libraryId, deviceId}: Caller,
     recoveryKeyHash: string,
   ): Promise<void> {
-    await this.database
-      .updateTable('libraries')
-      .set({recovery_key_hash: recoveryKeyHash})
-      .where('id', '=', libraryId)
-      .execute();
+    return withLibraryLock(this.database, libraryId, async transaction => {
+      await transaction
+        .updateTable('libraries')
+        .set({recovery_key_hash: recoveryKeyHash})
+        .where('id', '=', libraryId)
+        .execute();
+      await transaction
+        .updateTable('devices')
+        .set(compare => ({
+          has_current_recovery_key: compare(
+            'id',
+            '=',
+            deviceId,
+          ).$castTo<boolean>(),
+        }))
+        .where('library_id', '=', libraryId)
+        .execute();
+    });
   }
 
   async getFreeBytes(libraryId: string): Promise<number> {
@@ -106,7 +119,7 @@ export class PostgresLibraryStore implements LibraryStore {
   async listDevices(libraryId: string): Promise<Device[]> {
     const rows = await this.database
       .selectFrom('devices')
-      .select(['id', 'name', 'created_at', 'last_seen_at'])
+      .selectAll()
       .where('library_id', '=', libraryId)
       .orderBy('created_at')
       .execute();
@@ -115,6 +128,7 @@ export class PostgresLibraryStore implements LibraryStore {
       name: row.name,
       createdAt: row.created_at.toISOString(),
       lastSeenAt: row.last_seen_at.toISOString(),
+      hasCurrentRecoveryKey: row.has_current_recovery_key,
     }));
   }
 

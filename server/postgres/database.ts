@@ -40,6 +40,7 @@ interface Tables {
     library_id: string;
     name: string;
     token_hash: string;
+    has_current_recovery_key: Generated<boolean>;
     created_at: Generated<Date>;
     last_seen_at: Generated<Date>;
   };

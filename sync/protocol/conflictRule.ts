@@ -18,6 +18,7 @@ export interface PushDecision {
   loser?: SyncRecord;
 }
 
+/** A work's tombstone has the `updatedAt` of its move to the trash, so a tombstone wins every tie. */
 export function decidePush(
   pushed: PushedRecord,
   deviceId: string,
@@ -35,7 +36,6 @@ export function decidePush(
     deviceId !== stored.deviceId &&
     !isSameContent;
   if (!isConflict) {
-    // A work's tombstone has the time of its move to the trash, so a delayed push of that move ties with it.
     const isCurrent = isLater || (isSameTime && !stored.purged);
     return {action: isCurrent ? 'write' : 'supersede'};
   }
@@ -44,7 +44,11 @@ export function decidePush(
   if (isRetry) {
     return {action: 'supersede'};
   }
-  return isLater || (isSameTime && deviceId > stored.deviceId)
+  const winsTie =
+    pushed.purged === stored.purged
+      ? deviceId > stored.deviceId
+      : pushed.purged;
+  return isLater || (isSameTime && winsTie)
     ? {action: 'write', loser: stored}
     : {action: 'supersede', loser: pushed};
 }

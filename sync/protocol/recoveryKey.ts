@@ -4,11 +4,16 @@ const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 /** At 5 bits per character, a key holds 150 bits. */
 export const RECOVERY_KEY_LENGTH = 30;
 
-/** Returns six hyphenated groups, given `RECOVERY_KEY_LENGTH` random bytes. */
+/** `randomBytes` has `RECOVERY_KEY_LENGTH` elements. */
 export function encodeRecoveryKey(randomBytes: Uint8Array): string {
-  return Array.from(randomBytes, byte => ALPHABET[byte % ALPHABET.length])
-    .join('')
-    .replace(/.{5}(?!$)/g, '$&-');
+  return formatRecoveryKey(
+    Array.from(randomBytes, byte => ALPHABET[byte % ALPHABET.length]).join(''),
+  );
+}
+
+/** Returns hyphenated groups of five characters. */
+export function formatRecoveryKey(text: string): string {
+  return normalizeRecoveryKey(text).replace(/.{5}(?!$)/g, '$&-');
 }
 
 /** Ignores case, spaces and dashes, and reads O as 0 and I or L as 1. */

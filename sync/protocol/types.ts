@@ -87,4 +87,6 @@ export interface Device {
   name: string;
   createdAt: string;
   lastSeenAt: string;
+  /** False once another device has replaced the key that this one holds. */
+  hasCurrentRecoveryKey: boolean;
 }

@@ -51,8 +51,12 @@ export class MemorySyncStore implements SyncStore {
       [...this.librariesById].find(
         ([, library]) => library.recoveryKeyHash === recoveryKeyHash,
       )?.[0],
-    setRecoveryKeyHash: async (libraryId, recoveryKeyHash) => {
-      this.getLibrary(libraryId).recoveryKeyHash = recoveryKeyHash;
+    setRecoveryKeyHash: async ({libraryId, deviceId}, recoveryKeyHash) => {
+      const library = this.getLibrary(libraryId);
+      library.recoveryKeyHash = recoveryKeyHash;
+      for (const device of library.devicesByTokenHash.values()) {
+        device.hasCurrentRecoveryKey = device.id === deviceId;
+      }
     },
     getFreeBytes: async libraryId =>
       this.quotaBytes - this.getLibrary(libraryId).usedBytes,
@@ -66,6 +70,7 @@ export class MemorySyncStore implements SyncStore {
         name,
         createdAt: now,
         lastSeenAt: now,
+        hasCurrentRecoveryKey: true,
       };
       this.getLibrary(libraryId).devicesByTokenHash.set(tokenHash, device);
       return device.id;

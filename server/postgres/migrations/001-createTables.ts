@@ -16,6 +16,7 @@ export const createTables: Migration = {
         library_id uuid not null references libraries on delete cascade,
         name text not null,
         token_hash text not null unique,
+        has_current_recovery_key boolean not null default true,
         created_at timestamptz not null default now(),
         last_seen_at timestamptz not null default now()
       );

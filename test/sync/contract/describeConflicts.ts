@@ -65,6 +65,20 @@ export function describeConflicts(getServerUrl) {
       );
     });
 
+    it('lets a tombstone win a tie against a greater device ID', async () => {
+      const [lesserDevice, greaterDevice] =
+        phone.deviceId < tablet.deviceId ? [phone, tablet] : [tablet, phone];
+      await greaterDevice.pushRecord(LATER_EDIT);
+
+      const result = await lesserDevice.pushRecord({
+        ...LATER_EDIT,
+        purged: true,
+        data: null,
+      });
+
+      expect(result.status).toBe('applied');
+    });
+
     it('delivers the conflict record by pull', async () => {
       await phone.pushRecord(EARLIER_EDIT);
 

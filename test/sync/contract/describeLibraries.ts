@@ -82,6 +82,7 @@ export function describeLibraries(getServerUrl) {
           name: 'Test phone',
           createdAt: expect.any(String),
           lastSeenAt: expect.any(String),
+          hasCurrentRecoveryKey: true,
         })),
       );
     });
@@ -117,6 +118,18 @@ export function describeLibraries(getServerUrl) {
 
       expect((await sendRegistration(recoveryKey)).status).toBe(201);
       expect((await sendRegistration(device.recoveryKey)).status).toBe(401);
+    });
+
+    it('reports which devices hold a replaced key', async () => {
+      await device.registerSecondDevice();
+      await device.requestJson('POST', '/sync/recovery-key');
+
+      const {devices} = await device.requestJson('GET', '/sync/devices');
+
+      expect(devices).toMatchObject([
+        {hasCurrentRecoveryKey: true},
+        {hasCurrentRecoveryKey: false},
+      ]);
     });
 
     it('refuses the tokens and the key of a deleted library', async () => {

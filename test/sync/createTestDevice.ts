@@ -1,0 +1,96 @@
+import {selectRecords} from '../../catalog/records/readRecords';
+import {RECORD_DEFINITIONS} from '../../catalog/records/recordTypes';
+import {FakeNetworkStatus} from '../../dev/services/FakeNetworkStatus';
+import {createFetchFileTransfer} from '../../dev/services/createFetchFileTransfer';
+import {SyncEngine} from '../../sync/SyncEngine';
+import {connectLibrary, findRecoveryKey} from '../../sync/cloudLibrary';
+import {HttpTransport} from '../../sync/transport/HttpTransport';
+import {createTestCatalog} from '../createTestCatalog';
+import {createMemorySecureStorage} from './createMemorySecureStorage';
+
+/**
+ * Creates a catalog with a sync engine, and with sync turned on. The result can be passed to every
+ * catalog function. Nothing is sent until the test runs a cycle.
+ */
+export async function createTestDevice(
+  serverUrl,
+  {openTransport, timeoutMs, ...catalogOverrides} = {},
+) {
+  const device = await createTestCatalog(catalogOverrides);
+  const settings = {isEnabled: true, serverUrl, uploadsOnWifiOnly: true};
+  const dependencies = {
+    catalog: device,
+    deviceName: 'Test phone',
+    networkStatus: new FakeNetworkStatus(),
+    secureStorage: createMemorySecureStorage(),
+    openTransport:
+      openTransport ??
+      (options =>
+        new HttpTransport(
+          createFetchFileTransfer(device.files),
+          options,
+          timeoutMs,
+        )),
+  };
+  const host = {
+    getSettings: () => settings,
+    setEnabled: isEnabled => Object.assign(settings, {isEnabled}),
+    onStatusChange() {},
+    onCatalogChange() {},
+  };
+
+  /** Replaces everything that the app keeps only in memory. */
+  function restartEngine() {
+    device.engine = new SyncEngine(dependencies, host);
+    device.remoteLibrary = device.engine;
+  }
+  restartEngine();
+
+  return Object.assign(device, {
+    settings,
+    secureStorage: dependencies.secureStorage,
+    restartEngine,
+    setConnectionType: type =>
+      dependencies.networkStatus.connectionType.setValue(type),
+  });
+}
+
+/** Runs one cycle on each device, in order. */
+export async function runCycles(...devices) {
+  for (const device of devices) {
+    await device.engine.runCycle();
+  }
+}
+
+export async function joinLibrary(device, registeredDevice) {
+  await connectLibrary(
+    device.engine,
+    await findRecoveryKey(registeredDevice.engine),
+  );
+}
+
+/** Returns two synchronized devices of one new library. */
+export async function createDevicePair(serverUrl) {
+  const phone = await createTestDevice(serverUrl);
+  const tablet = await createTestDevice(serverUrl);
+  await runCycles(phone);
+  await joinLibrary(tablet, phone);
+  return [phone, tablet];
+}
+
+/** Returns every record, with tombstones but without conflict copies, which each device derives itself. */
+export async function listAllRecords({database}) {
+  const records = [];
+  for (const type of Object.keys(RECORD_DEFINITIONS)) {
+    records.push(...(await selectRecords(database, type, 'TRUE ORDER BY id')));
+  }
+  return records
+    .filter(({data}) => !data?.conflictingWork)
+    .map(({type, id, updatedAt, syncState, data}) => ({
+      type,
+      id,
+      updatedAt,
+      syncState,
+      data,
+    }));
+}
