@@ -14,9 +14,9 @@ import {createMemorySecureStorage} from './createMemorySecureStorage';
  */
 export async function createTestDevice(
   serverUrl,
-  {openTransport, timeoutMs, ...catalogOverrides} = {},
+  {openTransport, timeoutMs, catalog} = {},
 ) {
-  const device = await createTestCatalog(catalogOverrides);
+  const device = catalog ?? (await createTestCatalog());
   const settings = {isEnabled: true, serverUrl, uploadsOnWifiOnly: true};
   const dependencies = {
     catalog: device,

@@ -1,9 +1,15 @@
+import initializeSqlJs from 'sql.js';
+import {createCatalog} from '../../../catalog/Catalog';
+import {openDatabase} from '../../../catalog/database/openDatabase';
+import {MemoryFileStorage} from '../../../dev/services/MemoryFileStorage';
+import {createSqlJsConnection} from '../../../dev/services/createSqlJsConnection';
 import {HttpStatusError, NoResponseError} from '../../../sync/errors';
 import {createTestClock} from '../../createTestCatalog';
 import {MemorySyncStore} from '../MemorySyncStore';
 import {hashContents} from '../ProtocolClient';
 import {createTestDevice, joinLibrary} from '../createTestDevice';
 import {createDirectTransport} from './createDirectTransport';
+import {findViolations} from './findViolations';
 import {UserHistory, performUserAction} from './userActions';
 
 const STEP_COUNT = 80;
@@ -30,9 +36,22 @@ function ignoreRequestFailure(error) {
 
 /**
  * Runs three devices through random edits, lost and delayed requests, restarts, a late join and
- * a server rollback, and then lets them synchronize undisturbed. A seed always gives the same run.
+ * a server rollback, and then lets them synchronize undisturbed. Returns the broken invariants.
+ * A seed always gives the same run.
  */
 export async function runSimulation(seed) {
+  const {Database} = await initializeSqlJs();
+  const databases = CLOCK_START_TIMES.map(() => new Database());
+  try {
+    return await findViolations(
+      await runDevices(seed, databases.map(createSqlJsConnection)),
+    );
+  } finally {
+    databases.forEach(database => database.close());
+  }
+}
+
+async function runDevices(seed, connections) {
   const random = createRandom(seed);
   const store = new MemorySyncStore(Infinity, random.createId);
   const history = new UserHistory();
@@ -93,10 +112,14 @@ export async function runSimulation(seed) {
     }
   }
 
-  for (const startTime of CLOCK_START_TIMES) {
+  for (const [index, connection] of connections.entries()) {
     const device = await createTestDevice('direct', {
-      clock: createTestClock(startTime),
-      createId: random.createId,
+      catalog: createCatalog({
+        clock: createTestClock(CLOCK_START_TIMES[index]),
+        createId: random.createId,
+        database: await openDatabase(connection),
+        files: new MemoryFileStorage(),
+      }),
       openTransport: ({token}) =>
         createDirectTransport(store, device.files, token, sendRequest),
     });
