@@ -2,6 +2,9 @@ import {createCatalog} from '../catalog/Catalog';
 import {openDatabase} from '../catalog/database/openDatabase';
 import {createImageProcessor} from '../imaging/createImageProcessor';
 import type {Services} from '../services/Services';
+import {SyncEngine} from '../sync/SyncEngine';
+import {SyncScheduler} from '../sync/SyncScheduler';
+import {HttpTransport} from '../sync/transport/HttpTransport';
 import type {AppContext} from './AppContext';
 
 export async function createAppContext(
@@ -15,5 +18,18 @@ export async function createAppContext(
     files,
     imageProcessor: createImageProcessor({files, workerRuntime}),
   });
-  return {services, catalog};
+  const syncEngine = new SyncEngine({
+    catalog,
+    deviceName: services.deviceName,
+    networkStatus: services.networkStatus,
+    secureStorage: services.secureStorage,
+    openTransport: options => new HttpTransport(services.fileTransfer, options),
+  });
+  catalog.remoteLibrary = syncEngine;
+  return {
+    services,
+    catalog,
+    syncEngine,
+    syncScheduler: new SyncScheduler(syncEngine),
+  };
 }

@@ -1,5 +1,7 @@
 import {AppState} from 'react-native';
+import {startEntitlementVerification} from './entitlement';
 import type {AppContext} from './AppContext';
+import {startSync} from './startSync';
 import type {AppStore} from './store';
 
 /** Starts work that belongs to no screen, and returns the function that stops it. */
@@ -11,7 +13,12 @@ function startSettingsFlush(store: AppStore): () => void {
   return () => subscription.remove();
 }
 
-const BACKGROUND_TASKS: BackgroundTask[] = [startSettingsFlush];
+// Sync comes first, because purging the trash depends on whether it is on.
+const BACKGROUND_TASKS: BackgroundTask[] = [
+  startSync,
+  startEntitlementVerification,
+  startSettingsFlush,
+];
 
 export function startBackgroundTasks(
   store: AppStore,

@@ -8,12 +8,16 @@ import {
 import {persistReducer, persistStore} from 'redux-persist';
 import {api} from './api';
 import type {AppContext} from './AppContext';
+import {captureSessionSlice} from './captureSession';
 import {settingsSlice} from './settings';
+import {syncStatusSlice} from './syncStatus';
 import {toastSlice} from './toast';
 
 const reducers = {
   [api.reducerPath]: api.reducer,
+  captureSession: captureSessionSlice.reducer,
   settings: settingsSlice.reducer,
+  syncStatus: syncStatusSlice.reducer,
   toast: toastSlice.reducer,
 };
 

@@ -30,7 +30,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  server.faultInjector.fault = {kind: 'none'};
+  server.fault = {kind: 'none'};
   server.store.quotaBytes = Infinity;
   [phone, tablet] = await createDevicePair(server.url);
   server.requests.length = 0;
@@ -39,9 +39,9 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 async function runFailingCycle(device, fault = {kind: 'none'}) {
-  server.faultInjector.fault = fault;
+  server.fault = fault;
   await expect(runCycles(device)).rejects.toThrow();
-  server.faultInjector.fault = {kind: 'none'};
+  server.fault = {kind: 'none'};
 }
 
 describe('failures', () => {
@@ -288,9 +288,9 @@ describe('registration', () => {
 
   it('replaces the key in the next cycle when a revocation’s response is lost', async () => {
     const [, {id}] = await listDevices(phone.engine);
-    server.faultInjector.fault = {kind: 'dropResponse'};
+    server.fault = {kind: 'dropResponse'};
     await expect(revokeDevice(phone.engine, id)).rejects.toThrow();
-    server.faultInjector.fault = {kind: 'none'};
+    server.fault = {kind: 'none'};
 
     await runCycles(phone);
 
@@ -326,7 +326,7 @@ describe('registration', () => {
     await addWork(phone);
     await runCycles(phone);
 
-    await connectLibrary(phone.engine);
+    await connectLibrary(phone.engine, {serverUrl: server.url});
     await joinLibrary(tablet, phone);
     await runCycles(phone, tablet);
 

@@ -27,13 +27,26 @@ export interface SyncSettings {
 /** The app around the engine: it stores the settings and displays the results. */
 export interface SyncHost {
   getSettings(): SyncSettings;
-  setEnabled(isEnabled: boolean): void;
+  updateSettings(changes: Partial<SyncSettings>): void;
   onStatusChange(status: SyncStatus): void;
   onCatalogChange(): void;
 }
 
+/** Sync is off until the app has loaded its settings and attached itself. */
+const DETACHED_HOST: SyncHost = {
+  getSettings: () => ({
+    isEnabled: false,
+    serverUrl: '',
+    uploadsOnWifiOnly: true,
+  }),
+  updateSettings() {},
+  onStatusChange() {},
+  onCatalogChange() {},
+};
+
 /** Runs one sync cycle at a time and keeps the status. `SyncScheduler` decides when. */
 export class SyncEngine implements RemoteLibrary {
+  host = DETACHED_HOST;
   status = INITIAL_SYNC_STATUS;
 
   private readonly mutex = new Mutex();
@@ -41,10 +54,7 @@ export class SyncEngine implements RemoteLibrary {
   private fileState = new FileState();
   private hasRetriedInvalidRecords = false;
 
-  constructor(
-    readonly dependencies: SyncDependencies,
-    readonly host: SyncHost,
-  ) {}
+  constructor(readonly dependencies: SyncDependencies) {}
 
   async isSyncEnabled(): Promise<boolean> {
     return this.host.getSettings().isEnabled;
@@ -141,6 +151,7 @@ export class SyncEngine implements RemoteLibrary {
   private async prepareCycle(signal: AbortSignal): Promise<SyncSession> {
     const serverUrl = await this.getUsableServerUrl();
     await ensureFirstRegistration(this.dependencies, {serverUrl, signal});
+    await this.refreshStatus();
     const session = await this.openSession(signal);
     await finishKeyReplacement(this.dependencies, session.transport);
     if (!this.hasRetriedInvalidRecords) {

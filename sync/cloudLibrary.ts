@@ -13,6 +13,11 @@ import {
 import {readCheckpoint, updateCheckpoint} from './storage/checkpoint';
 import {readRecoveryKey} from './storage/credentials';
 
+export interface LibraryAddress {
+  serverUrl: string;
+  recoveryKey?: string;
+}
+
 export interface LibraryDevice extends Device {
   isThisDevice: boolean;
 }
@@ -20,15 +25,11 @@ export interface LibraryDevice extends Device {
 /** Joins the library of `recoveryKey`, or starts a new cloud copy without it, and turns sync on. Local works are kept. */
 export function connectLibrary(
   engine: SyncEngine,
-  recoveryKey?: string,
+  {serverUrl, recoveryKey}: LibraryAddress,
 ): Promise<void> {
   return engine.runExclusive(async () => {
-    await registerDevice(
-      engine.dependencies,
-      {serverUrl: engine.host.getSettings().serverUrl},
-      recoveryKey,
-    );
-    engine.host.setEnabled(true);
+    await registerDevice(engine.dependencies, {serverUrl}, recoveryKey);
+    engine.host.updateSettings({isEnabled: true, serverUrl});
   });
 }
 
@@ -88,7 +89,7 @@ export function deleteCloudCopy(engine: SyncEngine): Promise<void> {
       }
     }
     await session.transport.deleteLibrary();
-    engine.host.setEnabled(false);
+    engine.host.updateSettings({isEnabled: false});
     await forgetRegistration(engine.dependencies);
   });
 }

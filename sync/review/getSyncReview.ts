@@ -36,3 +36,11 @@ export async function getSyncReview(catalog: Catalog): Promise<SyncReview> {
     replacedEdits: await listReplacedEdits(catalog),
   };
 }
+
+export function countReviewItems({
+  conflictedWorks,
+  duplicateGroups,
+  replacedEdits,
+}: SyncReview): number {
+  return conflictedWorks.length + duplicateGroups.length + replacedEdits.length;
+}

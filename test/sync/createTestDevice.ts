@@ -34,14 +34,15 @@ export async function createTestDevice(
   };
   const host = {
     getSettings: () => settings,
-    setEnabled: isEnabled => Object.assign(settings, {isEnabled}),
+    updateSettings: changes => Object.assign(settings, changes),
     onStatusChange() {},
     onCatalogChange() {},
   };
 
   /** Replaces everything that the app keeps only in memory. */
   function restartEngine() {
-    device.engine = new SyncEngine(dependencies, host);
+    device.engine = new SyncEngine(dependencies);
+    device.engine.host = host;
     device.remoteLibrary = device.engine;
   }
   restartEngine();
@@ -63,10 +64,10 @@ export async function runCycles(...devices) {
 }
 
 export async function joinLibrary(device, registeredDevice) {
-  await connectLibrary(
-    device.engine,
-    await findRecoveryKey(registeredDevice.engine),
-  );
+  await connectLibrary(device.engine, {
+    serverUrl: device.settings.serverUrl,
+    recoveryKey: await findRecoveryKey(registeredDevice.engine),
+  });
 }
 
 /** Returns two synchronized devices of one new library. */

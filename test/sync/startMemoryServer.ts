@@ -3,12 +3,13 @@ import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {createApp} from '../../server/http/createApp';
 import type {RunningServer} from '../../server/startServer';
-import {FaultInjector} from './FaultInjector';
+import {type Fault, injectFault} from './injectFault';
 import {MemorySyncStore} from './MemorySyncStore';
 
 interface MemoryServer extends RunningServer {
   store: MemorySyncStore;
-  faultInjector: FaultInjector;
+  /** Applies to every request until it is replaced. */
+  fault: Fault;
   /** The method and path of every request received. */
   requests: string[];
 }
@@ -19,7 +20,6 @@ export async function startMemoryServer({
   registrationsPerHour = 10_000,
 } = {}): Promise<MemoryServer> {
   const store = new MemorySyncStore(libraryQuotaBytes);
-  const faultInjector = new FaultInjector();
   const requests: string[] = [];
   const app = createApp(store, {
     logLevel: 'silent',
@@ -30,7 +30,7 @@ export async function startMemoryServer({
 
   const server = createServer((request, response) => {
     requests.push(`${request.method} ${request.url}`);
-    faultInjector.handleRequest(request, response, () =>
+    injectFault(memoryServer.fault, request, response, () =>
       app.routing(request, response),
     );
   });
@@ -41,11 +41,12 @@ export async function startMemoryServer({
     server.close().closeAllConnections();
     await app.close();
   }
-  return {
+  const memoryServer: MemoryServer = {
     url: `http://127.0.0.1:${port}`,
     store,
-    faultInjector,
+    fault: {kind: 'none'},
     requests,
     stop: stopServer,
   };
+  return memoryServer;
 }

@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useStoreSelector} from '../../store/hooks';
+import {useRetrySyncMutation} from '../../store/sync';
+import {selectSyncStatus} from '../../store/syncStatus';
+import {ListRow} from '../lists/ListRow';
+import {ProgressBar} from '../ProgressBar';
+import {TextButton} from '../TextButton';
+import type {SyncActivity} from './describeSyncStatus';
+import {messages} from './messages';
+
+export function SyncActivityRow({
+  title,
+  description,
+  progress,
+  remedy,
+}: SyncActivity): ReactElement {
+  const {formatMessage} = useIntl();
+  const {openScreen} = useNavigation();
+  const {isRunning} = useStoreSelector(selectSyncStatus);
+  const [retrySync] = useRetrySyncMutation();
+  return (
+    <ListRow
+      title={title}
+      titleColor={remedy && 'warning'}
+      description={description}
+      trailing={
+        remedy && (
+          <TextButton
+            label={formatMessage(messages[remedy])}
+            align="right"
+            isDisabled={remedy === 'retry' && isRunning}
+            onPress={
+              remedy === 'retry' ? retrySync : () => openScreen('ReconnectSync')
+            }
+          />
+        )
+      }>
+      {progress && (
+        <ProgressBar accessibilityLabel={title} progress={progress} />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,64 @@
+import {FormikProvider} from 'formik';
+import {type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {FormHeader} from '../../components/forms/FormHeader';
+import {TextField} from '../../components/forms/TextField';
+import {Screen} from '../../components/Screen';
+import {ServerAddressField} from '../../components/sync/ServerAddressField';
+import {Text} from '../../components/Text';
+import {TextButton} from '../../components/TextButton';
+import {messages} from './messages';
+import {useConnectionForm} from './useConnectionForm';
+
+interface ConnectionFormProps {
+  purpose: 'restore' | 'reconnect';
+  initialKey: string;
+  onConnect: (localWorkIds: string[]) => void;
+}
+
+export function ConnectionForm({
+  purpose,
+  initialKey,
+  onConnect,
+}: ConnectionFormProps): ReactElement {
+  const {formatMessage} = useIntl();
+  const {form, isConnecting, startNewCopy} = useConnectionForm(
+    initialKey,
+    onConnect,
+  );
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        header={
+          <FormHeader
+            title={formatMessage(messages[`${purpose}Title`])}
+            submitLabel={formatMessage(messages[purpose])}
+          />
+        }>
+        <Text color="textSecondary">
+          {formatMessage(messages[`${purpose}Description`])}
+        </Text>
+        <TextField
+          name="recoveryKey"
+          label={formatMessage(messages.recoveryKey)}
+          hint={formatMessage(messages.keyHint)}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          onSubmitEditing={form.submitForm}
+        />
+        <ServerAddressField />
+        {purpose === 'reconnect' && (
+          <TextButton
+            label={formatMessage(messages.startNew)}
+            isDisabled={isConnecting}
+            onPress={startNewCopy}
+          />
+        )}
+      </Screen>
+    </FormikProvider>
+  );
+}
