@@ -7,6 +7,10 @@ import {
   type WorkPage,
   type WorkQuery,
 } from '../catalog/library/listWorks';
+import {
+  planDimensionChanges,
+  type DimensionChange,
+} from '../catalog/works/dimensionChanges';
 import {editWorks, type WorksEdit} from '../catalog/works/editWorks';
 import {suggestInventoryNumbers} from '../catalog/works/inventoryNumbers';
 import {
@@ -66,6 +70,11 @@ export const worksApi = api.injectEndpoints({
       ),
       providesTags: ['Work'],
     }),
+    planDimensionChanges: build.mutation<DimensionChange[], WorksEdit>({
+      queryFn: createQueryFn(({catalog}, edit) =>
+        planDimensionChanges(catalog, edit),
+      ),
+    }),
     editWorks: build.mutation<void, WorksEdit>({
       queryFn: createQueryFn(({catalog}, edit) => editWorks(catalog, edit)),
       invalidatesTags: ['Work'],
@@ -81,5 +90,6 @@ export const {
   useListWorkDetailsQuery,
   useListWorkIdsMutation,
   useListWorksInfiniteQuery,
+  usePlanDimensionChangesMutation,
   useSuggestInventoryNumbersQuery,
 } = worksApi;

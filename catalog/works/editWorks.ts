@@ -17,6 +17,8 @@ export interface WorksEdit {
   workIds: string[];
   /** Fields that are left out keep their stored values. */
   fields?: Partial<WorkFields>;
+  /** Values that differ from work to work. They override `fields`. */
+  fieldsByWorkId?: Record<string, Partial<WorkFields>>;
   addedTags?: string[];
   addedCollectionIds?: string[];
   removedCollectionIds?: string[];
@@ -45,6 +47,7 @@ export function getChangedFields(
 export function editWorks(catalog: Catalog, edit: WorksEdit): Promise<void> {
   const {
     workIds,
+    fieldsByWorkId = {},
     addedTags = [],
     addedCollectionIds = [],
     removedCollectionIds = [],
@@ -53,14 +56,18 @@ export function editWorks(catalog: Catalog, edit: WorksEdit): Promise<void> {
     const year = new Date(transaction.now).getFullYear();
     const schema = createWorkFieldsSchema(year);
     const tagsSchema = schema.pick(['tags']);
-    const fields = parseFields(schema.partial(), edit.fields ?? {});
+    const partialSchema = schema.partial();
+    const fields = parseFields(partialSchema, edit.fields ?? {});
     const freeNumbers = edit.assignsInventoryNumbers
       ? await getNextInventoryNumbers(transaction, year, workIds.length)
       : [];
 
     for (const workId of workIds) {
       const storedWork = await getData(transaction, 'work', workId);
-      const work = {...storedWork, ...fields};
+      const ownFields =
+        fieldsByWorkId[workId] &&
+        parseFields(partialSchema, fieldsByWorkId[workId]);
+      const work = {...storedWork, ...fields, ...ownFields};
       work.title ||= getDefaultTitle(work.createdAt);
       work.inventoryNumber ??= freeNumbers.shift() ?? null;
       work.tags = parseFields(tagsSchema, {

@@ -13,6 +13,10 @@ export function normalizeTags(tags: string[]): string[] {
 }
 
 /** Splits typed or pasted text at commas and line breaks. */
+export function splitAtTagSeparators(text: string): string[] {
+  return text.split(/[,，、\n]/);
+}
+
 export function parseTags(text: string): string[] {
-  return normalizeTags(text.split(/[,，、\n]/));
+  return normalizeTags(splitAtTagSeparators(text));
 }

@@ -30,6 +30,9 @@ export interface WorkDetails {
   conflictCopies: ImageVersion[];
 }
 
+/** The properties of `WorkDetails` that list photos. */
+export type PhotoGroup = 'stages' | 'additionalPhotos';
+
 interface WorkRow extends SqlRow {
   updatedAt: string;
   resolvedVersionId: string | null;

@@ -1,3 +1,10 @@
+import {SharedFields} from '../../views/shared-fields/SharedFields';
+import {WorkDetail} from '../../views/work-detail/WorkDetail';
+import {WorkForm} from '../../views/work-form/WorkForm';
 import type {ScreenRegistry} from '../routes';
 
-export const worksScreens: Partial<ScreenRegistry> = {};
+export const worksScreens: Partial<ScreenRegistry> = {
+  WorkDetail: {Component: WorkDetail, presentation: 'push'},
+  WorkForm: {Component: WorkForm, presentation: 'modal'},
+  SharedFields: {Component: SharedFields, presentation: 'modal'},
+};

@@ -1,0 +1,78 @@
+import {convertLength} from '../captions';
+import type {Catalog} from '../Catalog';
+import {getDimensionFit, type DimensionFit} from '../images/correctedSize';
+import type {Dimensions, ImageVersion} from '../types';
+import type {WorksEdit} from './editWorks';
+import {listWorkDetails} from './workDetails';
+
+export const LENGTH_NAMES = ['height', 'width', 'depth'] as const;
+
+/** The dimensions that an edit gives one work, and how they relate to its current image. */
+export interface DimensionChange {
+  workId: string;
+  currentVersion: ImageVersion | null;
+  dimensions: Dimensions;
+  fit: DimensionFit;
+}
+
+const CONVERTED_SIGNIFICANT_DIGITS = 4;
+
+/** A work has one unit, so a stored length that was not entered again is converted to the entered unit. */
+function mergeDimensions(
+  stored: Dimensions,
+  entered: Partial<Dimensions>,
+): Dimensions {
+  const unit = entered.unit ?? stored.unit;
+
+  function convertStoredLength(length: number | null): number | null {
+    if (length === null || unit === stored.unit) {
+      return length;
+    }
+    const convertedLength = convertLength(length, stored.unit, unit);
+    return Number(convertedLength.toPrecision(CONVERTED_SIGNIFICANT_DIGITS));
+  }
+
+  const {
+    height = convertStoredLength(stored.height),
+    width = convertStoredLength(stored.width),
+    depth = convertStoredLength(stored.depth),
+  } = entered;
+  return {height, width, depth, unit};
+}
+
+/** Returns one change per work, or none if `fields` has no length. It writes nothing. */
+export async function planDimensionChanges(
+  catalog: Catalog,
+  {workIds, fields = {}}: WorksEdit,
+): Promise<DimensionChange[]> {
+  if (!LENGTH_NAMES.some(name => name in fields)) {
+    return [];
+  }
+  const affectsImage = 'height' in fields || 'width' in fields;
+  const works = await listWorkDetails(catalog, workIds);
+  return works.map(({work, currentVersion}) => {
+    const dimensions = mergeDimensions(work, fields);
+    const fit =
+      affectsImage && currentVersion
+        ? getDimensionFit(currentVersion, dimensions)
+        : 'exact';
+    return {workId: work.id, currentVersion, dimensions, fit};
+  });
+}
+
+export function distortsImage({fit}: DimensionChange): boolean {
+  return fit === 'swapped' || fit === 'mismatch';
+}
+
+/** Exchanges height and width if that makes them fit the image. */
+export function swapToFit(change: DimensionChange): DimensionChange {
+  if (change.fit !== 'swapped') {
+    return change;
+  }
+  const {height, width} = change.dimensions;
+  return {
+    ...change,
+    dimensions: {...change.dimensions, height: width, width: height},
+    fit: 'close',
+  };
+}

@@ -1,0 +1,13 @@
+import type {MessageTable} from '../../i18n/MessageTable';
+
+export const messages = {
+  purgedTitle: {
+    id: 'workPlaceholder.purgedTitle',
+    defaultMessage: 'This work is gone',
+  },
+  purgedDescription: {
+    id: 'workPlaceholder.purgedDescription',
+    defaultMessage: 'It was permanently deleted, here or on another device.',
+  },
+  goBack: {id: 'workPlaceholder.goBack', defaultMessage: 'Go back'},
+} satisfies MessageTable;

@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import type {WorkDetails} from '../../catalog/works/workDetails';
+import {Header} from '../../components/Header';
+import {IconButton} from '../../components/IconButton';
+import type {DialogOption} from '../../components/sheets/OptionsDialog';
+import {useDialogs} from '../../components/sheets/useDialogs';
+import {TextButton} from '../../components/TextButton';
+import {useDeleteWorks} from '../../components/works/useDeleteWorks';
+import {commonMessages} from '../../i18n/commonMessages';
+import {useNavigation} from '../../navigation/useNavigation';
+import {messages} from './messages';
+
+type MenuOption = DialogOption<() => Promise<void>>;
+
+export function DetailHeader({
+  details: {work, stages},
+}: {
+  details: WorkDetails;
+}): ReactElement {
+  const {formatMessage} = useIntl();
+  const {openScreen, closeScreen} = useNavigation();
+  const {chooseOption} = useDialogs();
+  const deleteWorks = useDeleteWorks();
+
+  async function deleteWork(): Promise<void> {
+    if (await deleteWorks([work.id])) {
+      await closeScreen();
+    }
+  }
+
+  async function openMenu(): Promise<void> {
+    const compareOption: MenuOption = {
+      value: () => openScreen('CompareStages', {workId: work.id}),
+      icon: 'compare',
+      label: formatMessage(messages.compareStages),
+    };
+    const deleteOption: MenuOption = {
+      value: deleteWork,
+      icon: 'trash',
+      label: formatMessage(messages.deleteWork),
+      isDestructive: true,
+    };
+    const runAction = await chooseOption({
+      title: work.title,
+      options: [...(stages.length > 1 ? [compareOption] : []), deleteOption],
+    });
+    await runAction?.();
+  }
+
+  return (
+    <Header
+      trailing={
+        <>
+          <TextButton
+            label={formatMessage(commonMessages.edit)}
+            color="text"
+            onPress={() =>
+              openScreen('WorkForm', {workId: work.id, isNew: false})
+            }
+          />
+          <IconButton
+            icon="more"
+            edge="end"
+            accessibilityLabel={formatMessage(messages.moreActions)}
+            onPress={openMenu}
+          />
+        </>
+      }
+    />
+  );
+}
