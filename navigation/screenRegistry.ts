@@ -1,5 +1,9 @@
+import {About} from '../views/about/About';
+import {Licenses} from '../views/licenses/Licenses';
+import {PrivacyPolicy} from '../views/privacy-policy/PrivacyPolicy';
 import {Collections} from '../views/collections/Collections';
 import {CollectionLibrary} from '../views/library/CollectionLibrary';
+import {Settings} from '../views/settings/Settings';
 import {Trash} from '../views/trash/Trash';
 import {Library} from '../views/library/Library';
 import {SideMenu} from '../views/menu/SideMenu';
@@ -21,6 +25,10 @@ export const screenRegistry = {
   Library: {Component: Library, presentation: 'section'},
   Collections: {Component: Collections, presentation: 'section'},
   Collection: {Component: CollectionLibrary, presentation: 'push'},
+  Settings: {Component: Settings, presentation: 'section'},
+  About: {Component: About, presentation: 'push'},
+  Licenses: {Component: Licenses, presentation: 'push'},
+  PrivacyPolicy: {Component: PrivacyPolicy, presentation: 'push'},
   Trash: {Component: Trash, presentation: 'push'},
   ...archiveScreens,
   ...billingScreens,

@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import {AppState} from 'react-native';
 import type {Plan, PurchaseResult} from '../services/BillingService';
 import {
@@ -8,6 +9,15 @@ import {
 import {api, createQueryFn} from './api';
 import type {AppContext} from './AppContext';
 import type {AppStore} from './store';
+
+/** Keeps a slow answer from before a purchase from replacing the answer after it. */
+const verificationMutex = new Mutex();
+
+function refreshEntitlement({catalog, services}: AppContext): Promise<void> {
+  return verificationMutex.runExclusive(async () =>
+    saveEntitlement(catalog, await services.billing.getEntitlement()),
+  );
+}
 
 const entitlementApi = api.injectEndpoints({
   endpoints: build => ({
@@ -22,27 +32,25 @@ const entitlementApi = api.injectEndpoints({
     }),
     // When the store cannot be reached this fails, and the stored entitlement stands.
     verifyEntitlement: build.mutation<void, void>({
-      queryFn: createQueryFn(async ({catalog, services}) =>
-        saveEntitlement(catalog, await services.billing.getEntitlement()),
-      ),
+      queryFn: createQueryFn(refreshEntitlement),
       invalidatesTags: ['Entitlement'],
     }),
     purchasePlan: build.mutation<PurchaseResult, string>({
-      queryFn: createQueryFn(
-        async ({catalog, services: {billing}}, productId) => {
-          const result = await billing.purchase(productId);
-          if (result === 'success') {
-            await saveEntitlement(catalog, await billing.getEntitlement());
-          }
-          return result;
-        },
-      ),
+      queryFn: createQueryFn(async (context, productId) => {
+        const result = await context.services.billing.purchase(productId);
+        if (result === 'success') {
+          await refreshEntitlement(context);
+        }
+        return result;
+      }),
       invalidatesTags: ['Entitlement'],
     }),
     restorePurchase: build.mutation<'success' | 'nothingToRestore', void>({
       queryFn: createQueryFn(async ({catalog, services}) => {
         const entitlement = await services.billing.restore();
-        await saveEntitlement(catalog, entitlement);
+        await verificationMutex.runExclusive(() =>
+          saveEntitlement(catalog, entitlement),
+        );
         return entitlement ? 'success' : 'nothingToRestore';
       }),
       invalidatesTags: ['Entitlement'],

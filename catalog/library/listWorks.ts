@@ -21,6 +21,13 @@ export interface WorkQuery extends WorkFilter {
   sort: WorkSort;
 }
 
+export const DEFAULT_WORK_QUERY: Required<WorkQuery> = {
+  sort: 'updated',
+  search: '',
+  collectionId: null,
+  status: null,
+};
+
 /** The sort value, creation time and ID of the previous page's last work. */
 export type WorkCursor = [SqlValue, string, string];
 

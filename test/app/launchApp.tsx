@@ -24,6 +24,8 @@ export async function createTestPhone(settings = {}) {
 export async function launchApp({services}) {
   await stopRunningApp?.();
   mockNativeComponents();
+  // The app also updates from timers and background tasks, so tests wait for what they expect instead of using act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   const session = await startApp(services);
   const view = render(<ApplicationMock entryPoint={() => {}} />);

@@ -1,7 +1,7 @@
 import {useCallback, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import type {WorkQuery} from '../../catalog/library/listWorks';
+import {DEFAULT_WORK_QUERY} from '../../catalog/library/listWorks';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {spacing} from '../../helpers/theme';
@@ -30,11 +30,8 @@ export function WorkBrowser({
 }: WorkBrowserProps): ReactElement {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
-  const noFilter = {search: '', status: null, collectionId: fixedCollectionId};
-  const [enteredQuery, setEnteredQuery] = useState<Required<WorkQuery>>({
-    ...noFilter,
-    sort: 'updated',
-  });
+  const initialQuery = {...DEFAULT_WORK_QUERY, collectionId: fixedCollectionId};
+  const [enteredQuery, setEnteredQuery] = useState(initialQuery);
   const query = {
     ...enteredQuery,
     search: useDebouncedValue(enteredQuery.search.trim()),
@@ -114,7 +111,7 @@ export function WorkBrowser({
             isWholeLibrary={isWholeLibrary}
             hasFilter={hasFilter}
             hasSearch={hasSearch}
-            onClear={() => setEnteredQuery({...enteredQuery, ...noFilter})}
+            onClear={() => setEnteredQuery({...initialQuery, sort: query.sort})}
           />
         }
       />

@@ -32,7 +32,7 @@ export const messages = {
   purgeDescription: {
     id: 'trash.purgeDescription',
     defaultMessage:
-      'Photos, stages and documents are removed too. This can’t be undone.',
+      'Photos, stages, certificates and other documents are removed too. This can’t be undone.',
   },
   purge: {id: 'trash.purge', defaultMessage: 'Delete for good'},
 } satisfies MessageTable;

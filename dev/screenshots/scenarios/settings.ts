@@ -1,0 +1,56 @@
+import type {ScreenshotSession} from '../ScreenshotSession';
+
+export async function showSettings(session: ScreenshotSession): Promise<void> {
+  await session.openSampleLibrary();
+  await session.pressControl('Select');
+  for (const title of [/^Harbor at Dusk/, /^Red Field/, /^Blue Fern/]) {
+    await session.pressControl(title);
+  }
+  await session.pressControl('Delete');
+  await session.pressControl('Delete');
+  await session.screen.getByText('Undo').waitFor();
+  await session.screen.getByText('Undo').waitFor({state: 'hidden'});
+  await session.openSection('Settings');
+  await session.saveScreenshot('settings', 'content');
+  await session.pressControl(/^About/);
+  await session.saveScreenshot('about', 'content');
+  await session.pressControl('Privacy policy');
+  await session.saveScreenshot('privacy-policy', 'content');
+  await session.pressControl('Back');
+  await session.pressControl('Open-source licenses');
+  await session.saveScreenshot('licenses', 'content');
+  await session.pressControl('Back');
+  await session.pressControl('Back');
+  await session.pressControl(/^Trash/);
+  await session.pressControl('Restore Blue Fern');
+  await session.saveScreenshot('trash', 'content');
+  await session.pressControl('Empty');
+  await session.saveScreenshot('trash', 'confirm-purge');
+  await session.pressControl('Delete for good');
+  await session.saveScreenshot('trash', 'empty');
+}
+
+export async function showPaywall(session: ScreenshotSession): Promise<void> {
+  const connection = session.controls.getByLabel('Store connection');
+  await session.openEmptyLibrary();
+  await session.openSection('Settings');
+  await connection.selectOption('refusing');
+  await session.pressControl(/^Studio/);
+  await session.saveScreenshot('paywall', 'plans-failed');
+  await connection.selectOption('slow');
+  await session.pressControl('Try again');
+  await session.saveScreenshot('paywall', 'loading');
+  await session.waitForText('Yearly');
+  await session.saveScreenshot('paywall', 'plans');
+  await connection.selectOption('online');
+  await session.pressControl('Restore');
+  await session.saveScreenshot('paywall', 'nothing-to-restore');
+  for (const result of ['pending', 'cancelled', 'error']) {
+    await session.controls.getByLabel('Purchase result').selectOption(result);
+    await session.pressControl('Subscribe');
+    await session.saveScreenshot('paywall', result);
+  }
+  await connection.selectOption('slow');
+  await session.pressControl('Subscribe');
+  await session.saveScreenshot('paywall', 'purchasing');
+}

@@ -1,0 +1,52 @@
+import type {MessageTable} from '../../i18n/MessageTable';
+
+export const messages = {
+  title: {id: 'privacyPolicy.title', defaultMessage: 'Privacy policy'},
+  summary: {
+    id: 'privacyPolicy.summary',
+    defaultMessage:
+      'Recto has no account, no advertising and no analytics. Your photos and catalog stay on your phone unless you share them or turn on cloud sync.',
+  },
+  deviceTitle: {
+    id: 'privacyPolicy.deviceTitle',
+    defaultMessage: 'On your phone',
+  },
+  device: {
+    id: 'privacyPolicy.device',
+    defaultMessage:
+      'Recto uses the camera to photograph your work, scan labels and preview a work on a wall, and the motion sensors to show the level. It sees only the photos that you pick. It removes the location from each photo when it stores it. On iPhone, your library is part of the phone’s own backup.',
+  },
+  syncTitle: {id: 'privacyPolicy.syncTitle', defaultMessage: 'Cloud sync'},
+  sync: {
+    id: 'privacyPolicy.sync',
+    defaultMessage:
+      'Sync is off until you turn it on. It then uploads your catalog, photos and certificates, and a name for each phone, to the server shown in Settings. The connection is encrypted, but whoever runs that server can read what it stores and can see your network address. You can delete the cloud copy in Settings.',
+  },
+  purchasesTitle: {
+    id: 'privacyPolicy.purchasesTitle',
+    defaultMessage: 'Purchases',
+  },
+  purchases: {
+    id: 'privacyPolicy.purchases',
+    defaultMessage:
+      'The App Store or Google Play handles the Studio subscription under its own privacy policy. Recto learns only your plan and whether it is active.',
+  },
+  componentsTitle: {
+    id: 'privacyPolicy.componentsTitle',
+    defaultMessage: 'Components from Google',
+  },
+  components: {
+    id: 'privacyPolicy.components',
+    defaultMessage:
+      'On Android, Recto reads QR codes with ML Kit and finds walls with Google Play Services for AR. Both process camera pictures on the phone, and may send usage and diagnostic data to Google under Google’s privacy policy.',
+  },
+  deletionTitle: {
+    id: 'privacyPolicy.deletionTitle',
+    defaultMessage: 'Deleting your data',
+  },
+  deletion: {
+    id: 'privacyPolicy.deletion',
+    defaultMessage:
+      'A deleted work stays in the trash for 30 days and is then removed with its photos. Uninstalling Recto removes your library from the phone. A cloud copy stays until you delete it.',
+  },
+} satisfies MessageTable;
