@@ -6,6 +6,16 @@ import {
   type SubmissionSettings,
 } from '../exporting/submission/submissionSettings';
 import type {AppearanceSetting} from '../helpers/theme';
+import type {LabelSheetName} from '../studio/documents/labelSheets';
+import type {PaperName} from '../studio/documents/paper';
+
+/** The choices that carry over from one document to the next. */
+export interface DocumentDefaults {
+  paper: PaperName;
+  sheetNames: Record<PaperName, LabelSheetName>;
+  contact: string;
+  statement: string;
+}
 
 export interface Settings {
   onboarded: boolean;
@@ -22,6 +32,7 @@ export interface Settings {
   uploadsOnWifiOnly: boolean;
   /** `null` selects the address that the app was built with. */
   syncServerUrl: string | null;
+  documentDefaults: Partial<DocumentDefaults>;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -38,6 +49,7 @@ const DEFAULT_SETTINGS: Settings = {
   syncEnabled: false,
   uploadsOnWifiOnly: true,
   syncServerUrl: null,
+  documentDefaults: {},
 };
 
 export const settingsSlice = createSlice({

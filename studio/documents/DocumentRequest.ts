@@ -2,6 +2,7 @@ import type {PaperName} from './paper';
 import type {BookletOptions} from './templates/booklet';
 import type {LabelOptions} from './templates/labels';
 import type {WorkSheetOptions} from './templates/workSheet';
+import type {DocumentKind} from './types';
 
 /** A PDF is built in memory, which limits its number of images. */
 export const MAX_DOCUMENT_WORK_COUNT = 200;
@@ -12,11 +13,16 @@ export interface CertificateOptions {
   artistName: string;
 }
 
-/** `workIds` is in page order. A certificate covers exactly one work. */
-export type DocumentRequest = {workIds: string[]} & (
-  | {kind: 'passport'; options: WorkSheetOptions & LabelOptions}
-  | {kind: 'labels'; options: LabelOptions}
-  | {kind: 'specSheet'; options: WorkSheetOptions}
-  | {kind: 'certificate'; options: CertificateOptions}
-  | {kind: 'booklet'; options: BookletOptions}
-);
+interface KindRequest<Kind extends DocumentKind, Options> {
+  kind: Kind;
+  /** In page order. A certificate covers exactly one work. */
+  workIds: string[];
+  options: Options;
+}
+
+export type DocumentRequest =
+  | KindRequest<'passport', WorkSheetOptions & LabelOptions>
+  | KindRequest<'labels', LabelOptions>
+  | KindRequest<'specSheet', WorkSheetOptions>
+  | KindRequest<'certificate', CertificateOptions>
+  | KindRequest<'booklet', BookletOptions>;
