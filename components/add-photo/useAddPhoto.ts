@@ -1,10 +1,9 @@
 import {useIntl} from 'react-intl';
 import type {CaptureTarget} from '../../catalog/captures/pendingCaptures';
-import {useServices} from '../../helpers/useServices';
 import {useNavigation} from '../../navigation/useNavigation';
-import {useImportPhotosMutation} from '../../store/pendingCaptures';
 import {useDialogs} from '../sheets/useDialogs';
 import {messages} from './messages';
+import {useImportPhotos} from './useImportPhotos';
 
 interface PhotoSources {
   openCamera(target: CaptureTarget): Promise<void>;
@@ -14,32 +13,14 @@ interface PhotoSources {
   chooseSource(title: string, target: CaptureTarget): Promise<void>;
 }
 
-/** iOS loads all selected photos at once. */
-const SELECTION_LIMIT = 50;
-
 export function useAddPhoto(): PhotoSources {
   const {formatMessage} = useIntl();
   const {chooseOption} = useDialogs();
   const {openScreen} = useNavigation();
-  const {photoPicker} = useServices();
-  const [storePhotos] = useImportPhotosMutation();
+  const importPhotos = useImportPhotos();
 
   function openCamera(target: CaptureTarget): Promise<void> {
     return openScreen('Capture', {target});
-  }
-
-  async function importPhotos(target: CaptureTarget): Promise<void> {
-    const result = await photoPicker.pickPhotos(SELECTION_LIMIT);
-    if (result.status === 'picked') {
-      const {captures} = await storePhotos({
-        photos: result.photos,
-        target,
-      }).unwrap();
-      await openScreen('Correct', {
-        mode: 'save',
-        pendingCaptureIds: captures.map(({id}) => id),
-      });
-    }
   }
 
   async function chooseSource(

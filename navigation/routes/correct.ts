@@ -3,5 +3,6 @@ export interface CorrectRouteParams {
     | {mode: 'save'; pendingCaptureIds: string[]}
     | {mode: 'adjust'; pendingCaptureId: string}
     | {mode: 'recorrect'; versionId: string};
-  BatchReview: {batchId: string};
+  /** `savedWorkIds` are the works of this batch that Correct has already saved. */
+  BatchReview: {batchId: string; savedWorkIds?: string[]};
 }

@@ -1,0 +1,23 @@
+import type {MessageTable} from '../../i18n/MessageTable';
+
+export const messages = {
+  topLeft: {id: 'cornerEditor.topLeft', defaultMessage: 'Top left corner'},
+  topRight: {id: 'cornerEditor.topRight', defaultMessage: 'Top right corner'},
+  bottomRight: {
+    id: 'cornerEditor.bottomRight',
+    defaultMessage: 'Bottom right corner',
+  },
+  bottomLeft: {
+    id: 'cornerEditor.bottomLeft',
+    defaultMessage: 'Bottom left corner',
+  },
+  position: {
+    id: 'cornerEditor.position',
+    defaultMessage:
+      '{x, number, percent} from the left, {y, number, percent} from the top',
+  },
+  moveLeft: {id: 'cornerEditor.moveLeft', defaultMessage: 'Move left'},
+  moveRight: {id: 'cornerEditor.moveRight', defaultMessage: 'Move right'},
+  moveUp: {id: 'cornerEditor.moveUp', defaultMessage: 'Move up'},
+  moveDown: {id: 'cornerEditor.moveDown', defaultMessage: 'Move down'},
+} satisfies MessageTable;

@@ -1,0 +1,92 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import {ErrorState} from '../../components/states/ErrorState';
+import {Skeleton} from '../../components/states/Skeleton';
+import {TextButton} from '../../components/TextButton';
+import {commonMessages} from '../../i18n/commonMessages';
+import type {CorrectRouteParams} from '../../navigation/routes/correct';
+import {useBackButton} from '../../navigation/useBackButton';
+import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useListPendingCapturesQuery} from '../../store/pendingCaptures';
+import {CaptureGrid} from './CaptureGrid';
+import {messages} from './messages';
+import {useBatchActions} from './useBatchActions';
+
+export function BatchReview({
+  batchId,
+  savedWorkIds = [],
+}: CorrectRouteParams['BatchReview']): ReactElement {
+  const {formatMessage} = useIntl();
+  const {closeScreen} = useNavigation();
+  const isScreenVisible = useIsScreenVisible();
+  const {
+    data: captures = [],
+    isLoading,
+    isError,
+    refetch,
+  } = useListPendingCapturesQuery({batchId});
+  const {isSaving, saveBatch, removeCapture, requestExit} = useBatchActions(
+    captures,
+    savedWorkIds,
+  );
+  const hasCaptures = captures.length > 0;
+  useBackButton(requestExit, hasCaptures);
+
+  function renderPlaceholder(): ReactElement {
+    if (isError) {
+      return <ErrorState onRetry={refetch} />;
+    }
+    if (isLoading || isSaving) {
+      return <Skeleton heights={[56, 200, 200]} />;
+    }
+    return (
+      <EmptyState
+        title={formatMessage(messages.emptyTitle)}
+        description={formatMessage(messages.emptyDescription)}>
+        <Button
+          label={formatMessage(commonMessages.done)}
+          onPress={closeScreen}
+        />
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <Header
+      leading={
+        <TextButton
+          label={formatMessage(commonMessages.cancel)}
+          color="text"
+          onPress={hasCaptures ? requestExit : closeScreen}
+        />
+      }
+      title={formatMessage(messages.title)}
+    />
+  );
+  if (!hasCaptures) {
+    return <Screen header={header}>{renderPlaceholder()}</Screen>;
+  }
+  return (
+    <Screen
+      layout="fixed"
+      header={header}
+      footer={
+        <Button
+          label={formatMessage(messages.saveAll, {count: captures.length})}
+          isDisabled={isSaving}
+          onPress={saveBatch}
+        />
+      }>
+      <CaptureGrid
+        captures={captures}
+        isPaused={isSaving || !isScreenVisible}
+        onRemove={removeCapture}
+      />
+    </Screen>
+  );
+}

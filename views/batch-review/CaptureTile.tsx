@@ -1,0 +1,147 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {listCaptureFlags} from '../../catalog/captures/captureFlags';
+import type {PendingCapture} from '../../catalog/captures/pendingCaptures';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {useDialogs} from '../../components/sheets/useDialogs';
+import {Text} from '../../components/Text';
+import {useToasts} from '../../components/toasts/useToasts';
+import {Touchable} from '../../components/Touchable';
+import {radii, spacing, TOUCH_TARGET_PT, typography} from '../../helpers/theme';
+import {createThemedStyles} from '../../helpers/useTheme';
+import {MAX_OUTPUT_LONG_EDGE_PX} from '../../imaging/limits';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useApplyAdjustmentsToBatchMutation} from '../../store/pendingCaptures';
+import {CapturePreview} from './CapturePreview';
+import {messages} from './messages';
+
+interface CaptureTileProps {
+  capture: PendingCapture;
+  number: number;
+  isPaused: boolean;
+  onRemove: () => void;
+}
+
+export function CaptureTile({
+  capture,
+  number,
+  isPaused,
+  onRemove,
+}: CaptureTileProps): ReactElement {
+  const {formatMessage} = useIntl();
+  const styles = useThemedStyles();
+  const {chooseOption} = useDialogs();
+  const {openScreen} = useNavigation();
+  const {showToast, showError} = useToasts();
+  const [applyAdjustmentsToBatch] = useApplyAdjustmentsToBatchMutation();
+  const title = formatMessage(messages.photo, {number});
+  const flagLabels = listCaptureFlags(capture).map(flag =>
+    formatMessage(messages[flag], {maxLongEdgePx: MAX_OUTPUT_LONG_EDGE_PX}),
+  );
+
+  function openCorrect(): Promise<void> {
+    return openScreen('Correct', {
+      mode: 'adjust',
+      pendingCaptureId: capture.id,
+    });
+  }
+
+  async function applyAdjustments(): Promise<void> {
+    try {
+      await applyAdjustmentsToBatch(capture.id).unwrap();
+      showToast({
+        tone: 'success',
+        message: formatMessage(messages.appliedToAll),
+      });
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  async function showOptions(): Promise<void> {
+    const runAction = await chooseOption<() => void>({
+      title,
+      options: [
+        {
+          value: openCorrect,
+          icon: 'adjust',
+          label: formatMessage(messages.correct),
+        },
+        {
+          value: applyAdjustments,
+          icon: 'sun',
+          label: formatMessage(messages.applyToAll),
+          description: formatMessage(messages.applyToAllDescription),
+        },
+        {
+          value: onRemove,
+          icon: 'trash',
+          label: formatMessage(messages.remove),
+          isDestructive: true,
+        },
+      ],
+    });
+    runAction?.();
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={[title, ...flagLabels].join(', ')}
+        onPress={openCorrect}
+        style={styles.picture}>
+        {/* The list recycles tiles, and the key keeps one photo's preview out of the next. */}
+        <CapturePreview
+          key={capture.id}
+          capture={capture}
+          isPaused={isPaused}
+        />
+      </Touchable>
+      <View style={styles.footer}>
+        <View aria-hidden style={styles.caption}>
+          <Text variant="label" color="textSecondary">
+            {number}
+          </Text>
+          <View style={styles.flags}>
+            {flagLabels.map(label => (
+              <View key={label} style={styles.flag}>
+                <Icon name="warning" size={14} color="warning" />
+                <Text variant="label" color="warning" style={styles.flagLabel}>
+                  {label}
+                </Text>
+              </View>
+            ))}
+          </View>
+        </View>
+        <IconButton
+          icon="more"
+          edge="end"
+          accessibilityLabel={formatMessage(messages.photoOptions, {number})}
+          onPress={showOptions}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useThemedStyles = createThemedStyles(({colors}) => ({
+  picture: {
+    aspectRatio: 1,
+    padding: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  footer: {flexDirection: 'row', alignItems: 'flex-start'},
+  caption: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingTop: (TOUCH_TARGET_PT - typography.label.lineHeight) / 2,
+  },
+  flags: {flexShrink: 1},
+  flag: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  flagLabel: {flexShrink: 1},
+}));
