@@ -69,7 +69,7 @@ export function useImportPhotos(): (target: CaptureTarget) => Promise<void> {
     } catch (error) {
       if (error instanceof TaskCancelledError) {
         showToast({
-          tone: 'success',
+          tone: 'info',
           message: formatMessage(messages.importStopped),
         });
       } else {
