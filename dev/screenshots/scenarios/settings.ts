@@ -54,3 +54,19 @@ export async function showPaywall(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Subscribe');
   await session.saveScreenshot('paywall', 'purchasing');
 }
+
+export async function showPresets(session: ScreenshotSession): Promise<void> {
+  await session.openEmptyLibrary();
+  await session.controls.getByText('Start the subscription').click();
+  await session.openSection('Studio');
+  await session.pressControl(/^Presets/);
+  await session.saveScreenshot('presets', 'empty');
+  await session.pressControl('New preset');
+  await session.fillField('Preset name', 'Small oils');
+  await session.fillField('Medium', 'Oil on linen');
+  await session.fillField('Height', '30');
+  await session.fillField('Width', '40');
+  await session.saveScreenshot('preset-form', 'filled');
+  await session.pressControl('Save');
+  await session.saveScreenshot('presets', 'content');
+}

@@ -1,0 +1,22 @@
+import type {MessageTable} from '../../i18n/MessageTable';
+
+export const messages = {
+  newTitle: {id: 'presetForm.newTitle', defaultMessage: 'New preset'},
+  editTitle: {id: 'presetForm.editTitle', defaultMessage: 'Preset'},
+  name: {id: 'presetForm.name', defaultMessage: 'Preset name'},
+  nameHint: {
+    id: 'presetForm.nameHint',
+    defaultMessage:
+      'Applying a preset sets only the fields that you fill in below.',
+  },
+  saved: {id: 'presetForm.saved', defaultMessage: 'Preset saved'},
+  delete: {id: 'presetForm.delete', defaultMessage: 'Delete preset'},
+  deleteTitle: {
+    id: 'presetForm.deleteTitle',
+    defaultMessage: 'Delete “{name}”?',
+  },
+  deleteDescription: {
+    id: 'presetForm.deleteDescription',
+    defaultMessage: 'Works that you applied it to keep their details.',
+  },
+} satisfies MessageTable;
