@@ -3,6 +3,7 @@ import interRegular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.t
 import interSemiBold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf?url';
 import serifRegular from '@expo-google-fonts/source-serif-4/400Regular/SourceSerif4_400Regular.ttf?url';
 import serifItalic from '@expo-google-fonts/source-serif-4/400Regular_Italic/SourceSerif4_400Regular_Italic.ttf?url';
+import {PixelRatio} from 'react-native';
 import {getMaxFontScale} from '../../components/Text';
 
 export const FONT_URLS = {
@@ -23,6 +24,7 @@ export async function loadFonts(): Promise<void> {
 
 /** Simulates the system's text size by rewriting the rules that react-native-web has generated. */
 export function scaleText(textScale: number): void {
+  PixelRatio.getFontScale = () => textScale;
   const styleElement = document.querySelector<HTMLStyleElement>(
     '#react-native-stylesheet',
   );

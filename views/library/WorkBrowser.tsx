@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {DEFAULT_WORK_QUERY} from '../../catalog/library/listWorks';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
+import {SyncLibraryBanner} from '../../components/sync/SyncLibraryBanner';
 import {spacing} from '../../helpers/theme';
 import {useDebouncedValue} from '../../helpers/useDebouncedValue';
 import {commonMessages} from '../../i18n/commonMessages';
@@ -94,6 +95,7 @@ export function WorkBrowser({
         header={
           <View style={styles.listHeader}>
             <ScreenTitle title={title} detail={countText} />
+            {isWholeLibrary && <SyncLibraryBanner />}
             {!hasNoWorks && (
               <LibraryFilters
                 query={enteredQuery}

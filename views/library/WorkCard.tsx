@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {WorkTile} from '../../catalog/library/workTiles';
 import {SelectionMark} from '../../components/SelectionMark';
 import {StatusChip} from '../../components/StatusChip';
+import {SyncMarker, useSyncStateLabel} from '../../components/sync/SyncMarker';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
@@ -21,11 +22,13 @@ interface WorkCardProps {
 export const WorkCard = memo(
   ({tile, isSelected, onPress, onLongPress}: WorkCardProps): ReactElement => {
     const {formatMessage} = useIntl();
+    const syncLabel = useSyncStateLabel(tile.syncState);
     const isSelecting = isSelected !== undefined;
     const label = [
       tile.title,
       tile.year,
       formatMessage(statusMessages[tile.status]),
+      syncLabel,
     ]
       .filter(Boolean)
       .join(', ');
@@ -50,6 +53,7 @@ export const WorkCard = memo(
           <Text variant="caption" color="textSecondary" style={styles.year}>
             {tile.year}
           </Text>
+          <SyncMarker syncState={tile.syncState} />
         </View>
       </Touchable>
     );

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {SyncStatusLine} from '../../components/sync/SyncStatusLine';
 import {Wordmark} from '../../components/Wordmark';
 import {spacing} from '../../helpers/theme';
 import {useServices} from '../../helpers/useServices';
@@ -35,7 +36,9 @@ export function SideMenu(): ReactElement {
   }
 
   return (
-    <Screen header={<Header leading={<Wordmark />} />}>
+    <Screen
+      header={<Header leading={<Wordmark />} />}
+      footer={<SyncStatusLine />}>
       <View style={styles.rows}>
         <MenuRow
           icon="grid"

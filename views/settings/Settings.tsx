@@ -4,6 +4,7 @@ import {ListGroup} from '../../components/lists/ListGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
+import {SyncSettingsSection} from '../../components/sync/SyncSettingsSection';
 import {useNavigation} from '../../navigation/useNavigation';
 import {DefaultsSection} from './DefaultsSection';
 import {LibrarySection} from './LibrarySection';
@@ -16,6 +17,7 @@ export function Settings(): ReactElement {
   return (
     <Screen>
       <ScreenTitle title={formatMessage(messages.title)} />
+      <SyncSettingsSection />
       <DefaultsSection />
       <LibrarySection />
       <ListGroup>
