@@ -2,6 +2,7 @@ import {AppState} from 'react-native';
 import {startEntitlementVerification} from './entitlement';
 import type {AppContext} from './AppContext';
 import {startSync} from './startSync';
+import {startCatalogCleanup} from './storage';
 import type {AppStore} from './store';
 
 /** Starts work that belongs to no screen, and returns the function that stops it. */
@@ -16,6 +17,7 @@ function startSettingsFlush(store: AppStore): () => void {
 // Sync comes first, because purging the trash depends on whether it is on.
 const BACKGROUND_TASKS: BackgroundTask[] = [
   startSync,
+  startCatalogCleanup,
   startEntitlementVerification,
   startSettingsFlush,
 ];

@@ -131,6 +131,36 @@ describe('failures', () => {
     expect(await findWorkDetails(tablet, work.id)).not.toBeNull();
   });
 
+  it('counts an edit as rejected when an unreadable record supersedes it', async () => {
+    const client = await ProtocolClient.registerDevice(
+      server.url,
+      await findRecoveryKey(phone.engine),
+    );
+    const {work} = await addWork(phone);
+    await client.pushRecord({id: work.id, data: {title: 7}});
+
+    await runCycles(phone);
+
+    expect(phone.engine.status).toMatchObject({
+      pendingCount: 1,
+      rejectedCount: 1,
+    });
+  });
+
+  it('splits a batch that the server refuses as a whole', async () => {
+    await addWork(phone);
+    await phone.database.runStatement(
+      "UPDATE stages SET updatedAt = 'yesterday'",
+    );
+
+    await runCycles(phone);
+
+    expect(phone.engine.status).toMatchObject({
+      pendingCount: 1,
+      rejectedCount: 1,
+    });
+  });
+
   it('applies at launch a record that an earlier version set aside', async () => {
     const data = {id: 'preset-1', name: 'Oils', fields: {}};
     await putInvalidRecord(phone.database, {

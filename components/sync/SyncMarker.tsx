@@ -15,7 +15,7 @@ interface SyncMarkerProps {
 }
 
 const PENDING_MARKER = {
-  icon: 'cloud',
+  icon: 'cloudUpload',
   color: 'warning',
   message: messages.pending,
 } as const;
@@ -23,7 +23,7 @@ const MARKERS = {
   local: PENDING_MARKER,
   pending: PENDING_MARKER,
   synced: {
-    icon: 'check',
+    icon: 'cloudCheck',
     color: 'textSecondary',
     message: messages.synced,
   },

@@ -31,7 +31,7 @@ export const messages = {
   rejected: {
     id: 'sync.rejected',
     defaultMessage:
-      '{count, plural, one {A photo or document is} other {Some photos or documents are}} damaged or missing, and can’t be uploaded.',
+      '{count, plural, one {It} other {They}} couldn’t be uploaded. A photo may be damaged or missing.',
   },
   remoteOriginals: {
     id: 'sync.remoteOriginals',

@@ -37,6 +37,10 @@ export function createApp(
       `No route matches ${request.method} ${request.url}`,
     );
   });
+  // Without this header, iOS may answer a repeated pull from its URL cache.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   // A keep-alive connection that was busy when shutdown began would otherwise delay it.
   app.addHook('onResponse', async () => {
     if (!app.server.listening) {

@@ -7,6 +7,7 @@ import {
   type PushedRecord,
   RECORD_TYPES,
 } from '../protocol/types';
+import {parseRemoteRecord} from '../recordConversion';
 import {readCheckpoint} from '../storage/checkpoint';
 import {
   type OutgoingRecord,
@@ -164,7 +165,14 @@ async function sendBatch(
     },
     {commitId},
   );
-  return results.filter(result => result.status === 'rejected').length;
+  return results.filter(isRejected).length;
+}
+
+/** A record also stays pending if this version of the app cannot read the one that superseded it. */
+function isRejected({status, current}: PushResult): boolean {
+  return current && current.type !== 'conflict'
+    ? !parseRemoteRecord(current, current.revision)
+    : status === 'rejected';
 }
 
 /** Returns the file paths that a replaced row referred to. */

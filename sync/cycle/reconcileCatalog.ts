@@ -87,8 +87,14 @@ async function reconcileConflict(
   if (!loser) {
     return;
   }
-  if (!loser.data || (await equalsSyncedRecord(transaction, loser))) {
-    // The losing side holds no value that the user could miss.
+  const isImmutable =
+    loser.type === 'imageVersion' || loser.type === 'certificate';
+  if (
+    !loser.data ||
+    isImmutable ||
+    (await equalsSyncedRecord(transaction, loser))
+  ) {
+    // The losing side holds no edit that the user could miss.
     await purgeConflictRecord(transaction, conflict.id);
   } else if (loser.type === 'work') {
     await addConflictCopy(transaction, conflict, loser.data);

@@ -6,7 +6,7 @@ import type {RunningServer} from '../../server/startServer';
 import {type Fault, injectFault} from './injectFault';
 import {MemorySyncStore} from './MemorySyncStore';
 
-interface MemoryServer extends RunningServer {
+export interface MemoryServer extends RunningServer {
   store: MemorySyncStore;
   /** Applies to every request until it is replaced. */
   fault: Fault;

@@ -1,12 +1,14 @@
 import {FormikProvider} from 'formik';
-import {type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
 import {FormHeader} from '../../components/forms/FormHeader';
 import {TextField} from '../../components/forms/TextField';
 import {Screen} from '../../components/Screen';
 import {ServerAddressField} from '../../components/sync/ServerAddressField';
 import {Text} from '../../components/Text';
 import {TextButton} from '../../components/TextButton';
+import {KeyScanner} from './KeyScanner';
 import {messages} from './messages';
 import {useConnectionForm} from './useConnectionForm';
 
@@ -26,6 +28,16 @@ export function ConnectionForm({
     initialKey,
     onConnect,
   );
+  const [isScanning, setIsScanning] = useState(false);
+
+  if (isScanning) {
+    return (
+      <KeyScanner
+        onScan={form.setValues}
+        onClose={() => setIsScanning(false)}
+      />
+    );
+  }
   return (
     <FormikProvider value={form}>
       <Screen
@@ -49,6 +61,12 @@ export function ConnectionForm({
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"
           onSubmitEditing={form.submitForm}
+        />
+        <Button
+          icon="scan"
+          variant="secondary"
+          label={formatMessage(messages.scan)}
+          onPress={() => setIsScanning(true)}
         />
         <ServerAddressField />
         {purpose === 'reconnect' && (

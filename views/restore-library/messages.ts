@@ -57,10 +57,6 @@ export const messages = {
     id: 'restoreLibrary.typeInstead',
     defaultMessage: 'Type the key instead',
   },
-  scanFailed: {
-    id: 'restoreLibrary.scanFailed',
-    defaultMessage: 'The camera didn’t start. Type the key instead.',
-  },
   remoteTitle: {
     id: 'restoreLibrary.remoteTitle',
     defaultMessage:

@@ -86,6 +86,12 @@ export function describeRecords(getServerUrl) {
       expect(await device.pullPage(since, 2)).toMatchObject(expectedPage);
     });
 
+    it('forbids caching of a pull', async () => {
+      const response = await device.sendRequest('GET', '/sync/pull');
+
+      expect(response.headers.get('cache-control')).toBe('no-store');
+    });
+
     it('changes nothing when a push is repeated', async () => {
       const firstResponse = await device.pushRecords(createRecords(2));
 

@@ -35,21 +35,40 @@ function findLostEdits({records, losers}, history) {
     .map(token => `Edit ${token} is lost`);
 }
 
-/** A work that was purged and came back needs the stages that its surviving edits were made with. */
-function listExpectedStageIds(work, history) {
-  const stageIds = history.purgedWorkIds.has(work.id)
-    ? work.notes
-        .split(' ')
-        .filter(token => !history.isDiscarded(token))
-        .flatMap(token => history.stageIdsByToken.get(token) ?? [])
-    : history.stages.filter(({workId}) => workId === work.id).map(({id}) => id);
-  return stageIds.filter(id => !history.deletedStageIds.has(id));
+/**
+ * A work that was purged and came back needs the stages that its surviving edits were made with.
+ * The exception is a photo with no copy left: the editing device had not downloaded it, the purge
+ * deleted it from the others, and the rollback deleted it from the server.
+ */
+async function listRecoverableStages(device, work, history) {
+  const {transport} = await device.engine.openSession();
+  const tokens = work.notes
+    .split(' ')
+    .filter(token => !history.isDiscarded(token));
+  const stages = [];
+  for (const stage of history.stagesAtEdits.filter(({token}) =>
+    tokens.includes(token),
+  )) {
+    if (!stage.remoteHash || (await transport.hasFile(stage.remoteHash))) {
+      stages.push(stage);
+    }
+  }
+  return stages;
+}
+
+async function listExpectedStageIds(device, work, history) {
+  const stages = history.purgedWorkIds.has(work.id)
+    ? await listRecoverableStages(device, work, history)
+    : history.stages.filter(({workId}) => workId === work.id);
+  return stages
+    .map(({id}) => id)
+    .filter(id => !history.deletedStageIds.has(id));
 }
 
 async function findLostPhotos(device, {details}, history) {
   const violations = [];
   for (const {work, stages} of details) {
-    for (const stageId of new Set(listExpectedStageIds(work, history))) {
+    for (const stageId of await listExpectedStageIds(device, work, history)) {
       const stage = stages.find(({id}) => id === stageId);
       if (!stage || !(await device.files.hasFile(stage.version.rawPath))) {
         violations.push(

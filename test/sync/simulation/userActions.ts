@@ -5,6 +5,7 @@ import {
 import {runTransaction} from '../../../catalog/database/runTransaction';
 import {
   getCorrectedPath,
+  getFileHash,
   getRawPath,
   getThumbnailPath,
 } from '../../../catalog/files/paths';
@@ -30,7 +31,7 @@ export class UserHistory {
   /** Tokens that a user saw and then purged or rejected. */
   discardedTokens = new Set();
   /** For each token in a work's notes, the stages that the work had on the editing device. */
-  stageIdsByToken = new Map();
+  stagesAtEdits = [];
   workIdsByLabelToken = new Map();
   stages = [];
   deletedStageIds = new Set();
@@ -157,10 +158,15 @@ function listWorkActions(
       workIds,
       fields: {notes: history.appendToken(work.notes)},
     });
-    history.stageIdsByToken.set(
-      history.tokens.at(-1),
-      stages.map(({id}) => id),
-    );
+    const token = history.tokens.at(-1);
+    for (const {id, version} of stages) {
+      const isRemote = !(await device.files.hasFile(version.rawPath));
+      history.stagesAtEdits.push({
+        token,
+        id,
+        remoteHash: isRemote && getFileHash(version.rawPath),
+      });
+    }
   }
   async function renameStage() {
     await updateStage(device, {
