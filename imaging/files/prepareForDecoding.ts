@@ -1,9 +1,9 @@
+import {getUprightSize} from '../geometry/exifOrientation';
 import type {Size} from '../types';
 import {createAdobeRgbProfile} from './iccProfiles';
 import {createJpegTags, hasJpegProfile, insertJpegTags} from './jpeg';
 import {parseContainer} from './parseContainer';
 import {readExif} from './readExif';
-import {readPhotoInfo} from './readPhotoInfo';
 
 export interface EncodedPhoto {
   bytes: Uint8Array;
@@ -17,8 +17,7 @@ export interface EncodedPhoto {
  * orientation to only some formats, and would hold the pixels twice to do so.
  */
 export function prepareForDecoding(fileBytes: Uint8Array): EncodedPhoto {
-  const {format, width, height} = readPhotoInfo(fileBytes);
-  const {exif} = parseContainer(fileBytes);
+  const {format, storedSize, exif} = parseContainer(fileBytes);
   const {orientation, isAdobeRgb} = readExif(exif);
   exif?.fill(0);
   const needsAdobeProfile =
@@ -28,6 +27,6 @@ export function prepareForDecoding(fileBytes: Uint8Array): EncodedPhoto {
       ? insertJpegTags(fileBytes, createJpegTags(createAdobeRgbProfile()))
       : fileBytes,
     orientation,
-    uprightSize: {width, height},
+    uprightSize: getUprightSize(storedSize, orientation),
   };
 }

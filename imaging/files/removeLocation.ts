@@ -5,8 +5,6 @@ import {parseContainer} from './parseContainer';
  * Returns a copy of a JPEG, PNG or WebP file without anything that can hold a location:
  * GPS tags, maker notes, XMP, IPTC, comments, secondary images and trailing video.
  * The encoded pixels, color profile, orientation, camera settings and date are kept.
- *
- * Throws `UnsupportedImageError` or `CorruptImageError`.
  */
 export function removeLocation(bytes: Uint8Array): Uint8Array {
   const container = parseContainer(bytes);
