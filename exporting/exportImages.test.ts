@@ -1,7 +1,7 @@
 import {load as loadTags} from 'exifreader';
 import {RawFileUnavailableError, StorageFullError} from '../catalog/errors';
 import {TaskCancelledError} from '../services/task';
-import {addWork} from '../test/createTestCatalog';
+import {addStage, addWork} from '../test/createTestCatalog';
 import {drawColorChart} from '../test/photos/colors';
 import {
   createExportCatalog,
@@ -36,13 +36,13 @@ beforeEach(async () => {
 
 function exportWorks(
   works,
-  {format = 'png', longEdgePx = null, ...control} = {},
+  {format = 'png', longEdgePx = null, ...request} = {},
 ) {
   const workIds = works.map(({work}) => work.id);
   return runExport(exportImages, {
     workIds,
     settings: {format, longEdgePx},
-    ...control,
+    ...request,
   });
 }
 
@@ -139,6 +139,21 @@ it('gives works with the same caption different readable names', async () => {
     'Ana Ruiz - Study 1 2 - 2020.jpg',
     'Ana Ruiz - Study 1 2 - 2020-2.jpg',
   ]);
+});
+
+it('exports an additional photo under its own name', async () => {
+  const card = await addWork(catalog, {title: 'Card'});
+  const {stageId} = await addStage(
+    catalog,
+    card.work.id,
+    'back',
+    await createGeotaggedPhoto(),
+  );
+
+  const [{name, bytes}] = await exportWorks([card], {stageId});
+
+  expect(name).toBe('Card - back.png');
+  expect(await readMetadata(bytes)).toMatchObject({width: 200});
 });
 
 it('leaves no file when it is cancelled', async () => {

@@ -1,11 +1,11 @@
 import type {Catalog} from '../catalog/Catalog';
-import type {Work} from '../catalog/types';
 import {listWorkDetails} from '../catalog/works/workDetails';
 import type {ImageEncoding} from '../imaging/ImageProcessor';
 import type {TaskControl} from '../services/task';
 import {writeExportFiles} from './exportFiles';
 import {deduplicateFileNames, sanitizeFileName} from './fileNames';
 import {renderWork} from './renderWork';
+import {type SelectedImage, selectImages} from './selectImages';
 
 export type ExportFormat = ImageEncoding['format'];
 
@@ -17,6 +17,8 @@ export interface ExportSettings {
 
 export interface ImageExport extends TaskControl {
   workIds: string[];
+  /** Selects one stage or additional photo instead of the current images. */
+  stageId?: string;
   settings: ExportSettings;
 }
 
@@ -28,24 +30,23 @@ const FORMATS: Record<
   jpeg: {extension: 'jpg', encoding: {format: 'jpeg', quality: 85}},
 };
 
-function getBaseName({artist, title, year}: Work): string {
-  return sanitizeFileName([artist, title, year].filter(Boolean).join(' - '));
+function getBaseName({work, stageName}: SelectedImage): string {
+  const parts = [work.artist, work.title, work.year, stageName];
+  return sanitizeFileName(parts.filter(Boolean).join(' - '));
 }
 
-/** Writes each work's current image to a file that can be shared, and returns the paths. */
+/** Writes each image to a file that can be shared, and returns the paths. */
 export async function exportImages(
   catalog: Catalog,
-  {workIds, settings, ...control}: ImageExport,
+  {workIds, stageId, settings, ...control}: ImageExport,
 ): Promise<string[]> {
   const {format, longEdgePx} = settings;
   const {extension, encoding} = FORMATS[format];
-  const works = await listWorkDetails(catalog, workIds);
-  const baseNames = deduplicateFileNames(
-    works.map(({work}) => getBaseName(work)),
-  );
-  const exportFiles = works.map((details, index) => ({
+  const images = selectImages(await listWorkDetails(catalog, workIds), stageId);
+  const baseNames = deduplicateFileNames(images.map(getBaseName));
+  const exportFiles = images.map((image, index) => ({
     fileName: `${baseNames[index]}.${extension}`,
-    createBytes: () => renderWork(catalog, details, {longEdgePx, encoding}),
+    createBytes: () => renderWork(catalog, image, {longEdgePx, encoding}),
   }));
   return writeExportFiles(catalog, exportFiles, control);
 }

@@ -2,11 +2,8 @@ import {formatDimensions} from '../../catalog/captions';
 import {type CsvCell, encodeCsv} from '../encodeCsv';
 import type {SubmissionEntry} from './planSubmission';
 
-const COLUMNS: Record<
-  string,
-  (entry: SubmissionEntry, index: number) => CsvCell
-> = {
-  Number: (_entry, index) => index + 1,
+const COLUMNS: Record<string, (entry: SubmissionEntry) => CsvCell> = {
+  Number: ({number}) => number,
   'File name': ({fileName}) => fileName,
   Artist: ({work}) => work.artist,
   Title: ({work}) => work.title,
@@ -24,8 +21,6 @@ export function encodeImageList(
   const header = Object.keys(COLUMNS).filter(
     name => !isAnonymous || name !== 'Artist',
   );
-  const rows = entries.map((entry, index) =>
-    header.map(name => COLUMNS[name](entry, index)),
-  );
+  const rows = entries.map(entry => header.map(name => COLUMNS[name](entry)));
   return encodeCsv(header, rows);
 }

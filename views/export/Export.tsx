@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {exportMessages} from '../../components/export/messages';
+import {SheetTitle} from '../../components/sheets/SheetTitle';
+import {ErrorState} from '../../components/states/ErrorState';
+import {Skeleton} from '../../components/states/Skeleton';
+import {selectImages} from '../../exporting/selectImages';
+import type {RouteParams} from '../../navigation/routes';
+import {useListWorkDetailsQuery} from '../../store/works';
+import {ExportOptions} from './ExportOptions';
+
+/** About as tall as the options, so that the sheet does not jump when they load. */
+const SKELETON_HEIGHTS = [30, 62, 62, 62, 68, 18, 52];
+
+export function Export({
+  workIds,
+  stageId,
+}: RouteParams['Export']): ReactElement {
+  const {formatMessage} = useIntl();
+  const {data: works, isError, refetch} = useListWorkDetailsQuery(workIds);
+
+  if (isError) {
+    return <ErrorState onRetry={refetch} />;
+  }
+  if (!works) {
+    return <Skeleton heights={SKELETON_HEIGHTS} />;
+  }
+  const images = selectImages(works, stageId);
+  if (images.length === 0) {
+    return (
+      <SheetTitle
+        title={formatMessage(exportMessages.emptyTitle)}
+        description={formatMessage(exportMessages.emptyDescription)}
+      />
+    );
+  }
+  return (
+    <ExportOptions works={images} offersSubmission={stageId === undefined} />
+  );
+}
