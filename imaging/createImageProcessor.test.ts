@@ -1,3 +1,4 @@
+import {Skia} from '@shopify/react-native-skia';
 import {MemoryFileStorage} from '../dev/services/MemoryFileStorage';
 import {
   ARTWORK_CORNERS,
@@ -159,6 +160,18 @@ it('lists the outlines of a framed work from the outside in', async () => {
   expect(outlines.map(([topLeft]) => topLeft.x)).toEqual(
     [0.2, 0.25, 0.335].map(x => expect.closeTo(x, 1.7)),
   );
+});
+
+it('rejects instead of returning a blank image when the GPU drops a draw', async () => {
+  const imageProcessor = await storePhoto(await createArtworkPhoto());
+  const canvasPrototype = Object.getPrototypeOf(
+    Skia.Surface.Make(1, 1).getCanvas(),
+  );
+  jest.spyOn(canvasPrototype, 'drawRect').mockImplementationOnce(() => {});
+
+  const result = imageProcessor.readPixels(PHOTO_PATH, 64);
+
+  await expect(result).rejects.toThrow('The GPU did not render');
 });
 
 it('reads the next photo only when the previous one is done', async () => {

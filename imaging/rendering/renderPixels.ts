@@ -3,10 +3,12 @@ import {
   FilterMode,
   MipmapMode,
   Skia,
+  type SkCanvas,
   type SkImage,
   type SkPaint,
   type SkRuntimeEffect,
   type SkShader,
+  type SkSurface,
   TileMode,
 } from '@shopify/react-native-skia';
 import {getStoredPoint} from '../geometry/exifOrientation';
@@ -43,6 +45,7 @@ import {readSkiaPixels} from './skiaPixels';
 /** One bicubic sample is sharpest up to this many photo pixels per output pixel, and aliases beyond. */
 const MAX_SINGLE_SAMPLE_REDUCTION = 1.2;
 const MAX_SAMPLES_PER_AXIS = 32;
+const ALPHA_OFFSET = 3;
 const CATMULL_ROM = {b: 0, c: 0.5};
 
 interface RenderPass {
@@ -97,28 +100,34 @@ function createCorrectionShader(pass: RenderPass): SkShader {
   );
 }
 
-/** Overwrites what the previous tile left on the surface. */
-function createOverwritePaint(): SkPaint {
+function drawOnTileSurface(
+  drawContent: (canvas: SkCanvas, paint: SkPaint) => void,
+): SkSurface {
   'worklet';
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Src);
-  paint.setAntiAlias(false);
-  return paint;
+  const surface = getTileSurface();
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('transparent'));
+  disposeAfter(Skia.Paint(), paint => {
+    paint.setBlendMode(BlendMode.Src);
+    paint.setAntiAlias(false);
+    drawContent(canvas, paint);
+  });
+  surface.flush();
+  return surface;
 }
 
 function runPass(pass: RenderPass, {width, height}: Size): RgbaImage {
   'worklet';
-  const surface = getTileSurface();
-  disposeAfter(createOverwritePaint(), paint => {
+  const surface = drawOnTileSurface((canvas, paint) => {
     disposeAfter(createCorrectionShader(pass), shader =>
       paint.setShader(shader),
     );
-    surface.getCanvas().drawRect({x: 0, y: 0, width, height}, paint);
+    canvas.drawRect({x: 0, y: 0, width, height}, paint);
   });
-  surface.flush();
   const pixels = readSkiaPixels(surface.getCanvas(), {width, height});
-  if (!pixels) {
-    throw new Error(`Cannot read ${width} × ${height} px from the GPU`);
+  // Skia reports no error when the GPU drops a draw, but the tile then stays transparent.
+  if (!pixels || pixels.data[ALPHA_OFFSET] === 0) {
+    throw new Error(`The GPU did not render a tile of ${width} × ${height} px`);
   }
   return pixels;
 }
@@ -126,10 +135,9 @@ function runPass(pass: RenderPass, {width, height}: Size): RgbaImage {
 /** Unlike an image shader, `drawImageRect` accepts an image beyond the GPU's texture limit. */
 function cropImage(image: SkImage, area: Rectangle): SkImage {
   'worklet';
-  const surface = getTileSurface();
   const target = {...area, x: 0, y: 0};
-  disposeAfter(createOverwritePaint(), paint =>
-    surface.getCanvas().drawImageRect(image, area, target, paint),
+  const surface = drawOnTileSurface((canvas, paint) =>
+    canvas.drawImageRect(image, area, target, paint),
   );
   return surface.makeImageSnapshot(target);
 }
