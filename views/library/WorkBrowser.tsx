@@ -2,6 +2,7 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {DEFAULT_WORK_QUERY} from '../../catalog/library/listWorks';
+import {PendingCapturesBanner} from '../../components/pending-captures/PendingCapturesBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {SyncLibraryBanner} from '../../components/sync/SyncLibraryBanner';
@@ -95,6 +96,7 @@ export function WorkBrowser({
         header={
           <View style={styles.listHeader}>
             <ScreenTitle title={title} detail={countText} />
+            {isWholeLibrary && <PendingCapturesBanner />}
             {isWholeLibrary && <SyncLibraryBanner />}
             {!hasNoWorks && (
               <LibraryFilters
