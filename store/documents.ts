@@ -12,6 +12,7 @@ import {
   listDocuments,
   type SavedDocument,
 } from '../studio/documents/savedDocuments';
+import {assertEntitled} from '../studio/entitlement/entitlement';
 import {api, createQueryFn} from './api';
 
 const documentsApi = api.injectEndpoints({
@@ -40,6 +41,7 @@ const documentsApi = api.injectEndpoints({
       {request: DocumentRequest; control: TaskControl}
     >({
       queryFn: createQueryFn(async (context, {request, control}) => {
+        await assertEntitled(context.catalog);
         return createDocument(context, request, control);
       }),
       // A certificate can add the artist's name to its work.

@@ -22,6 +22,8 @@ export interface Settings {
   appearance: AppearanceSetting;
   defaultArtist: string;
   defaultUnit: LengthUnit;
+  /** The currency of the last price that was saved. A work without a price starts with it. */
+  lastCurrency: string;
   tipsEnabled: boolean;
   autoCapture: boolean;
   histogram: boolean;
@@ -40,6 +42,7 @@ const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   defaultArtist: '',
   defaultUnit: 'cm',
+  lastCurrency: 'USD',
   tipsEnabled: true,
   autoCapture: false,
   histogram: false,

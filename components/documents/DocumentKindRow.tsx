@@ -1,30 +1,27 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import type {DocumentKind} from '../../studio/documents/types';
-import {ListRow} from '../lists/ListRow';
+import {StudioRow} from '../studio/StudioRow';
 import {DOCUMENT_ICONS} from './describeDocument';
 import {documentKindMessages} from './messages';
 
 interface DocumentKindRowProps {
   kind: DocumentKind;
   description?: string;
-  /** Without Studio, this runs only after a purchase on the Paywall. */
-  onPress: () => void;
+  onPress: () => unknown;
 }
 
 /** A row for a `ListGroup` that starts a new document. */
 export function DocumentKindRow({
   kind,
-  description,
-  onPress,
+  ...rowProps
 }: DocumentKindRowProps): ReactElement {
   const {formatMessage} = useIntl();
   return (
-    <ListRow
+    <StudioRow
       icon={DOCUMENT_ICONS[kind]}
       title={formatMessage(documentKindMessages[kind])}
-      description={description}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

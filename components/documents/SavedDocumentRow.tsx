@@ -73,7 +73,7 @@ export function SavedDocumentRow({
           icon={DOCUMENT_ICONS[kind]}
           title={isOnWork ? formatMessage(documentKindMessages[kind]) : title}
           description={[
-            isOnWork ? workDetail : name,
+            isOnWork ? workDetail : (serial ?? name),
             formatDate(createdAt, DATE_FORMAT),
           ]
             .filter(Boolean)

@@ -31,7 +31,6 @@ export const messages = {
     id: 'documents.loadFailed',
     defaultMessage: 'The documents didn’t load',
   },
-  locked: {id: 'documents.locked', defaultMessage: 'Needs Studio'},
   paper: {id: 'documents.paper', defaultMessage: 'Paper size'},
   a4: {id: 'documents.a4', defaultMessage: 'A4'},
   letter: {id: 'documents.letter', defaultMessage: 'US Letter'},
@@ -61,12 +60,12 @@ export const messages = {
   },
   deleteCertificateTitle: {
     id: 'documents.deleteCertificateTitle',
-    defaultMessage: 'Delete certificate {serial}?',
+    defaultMessage: 'Delete this certificate?',
   },
   deleteCertificateDescription: {
     id: 'documents.deleteCertificateDescription',
     defaultMessage:
-      'Your record of it is removed, and its serial can’t be issued again. Copies that you shared or printed aren’t affected.',
+      'Your record of {serial} is removed, and that serial can’t be issued again. Copies that you shared or printed aren’t affected.',
   },
   deleted: {id: 'documents.deleted', defaultMessage: 'Document deleted'},
 } satisfies MessageTable;

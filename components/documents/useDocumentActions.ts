@@ -41,12 +41,12 @@ export function useDocumentActions(): DocumentActions {
     const isConfirmed = await confirmAction({
       title: formatMessage(
         serial ? messages.deleteCertificateTitle : messages.deleteTitle,
-        {serial},
       ),
       description: formatMessage(
         serial
           ? messages.deleteCertificateDescription
           : messages.deleteDescription,
+        {serial},
       ),
       confirmLabel: formatMessage(commonMessages.delete),
       isDestructive: true,

@@ -1,6 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {fixedColors, spacing} from '../../helpers/theme';
 import {useServices} from '../../helpers/useServices';
 import {useIsScreenActive} from '../../navigation/useIsScreenVisible';
@@ -9,7 +10,6 @@ import {Screen} from '../Screen';
 import {ErrorState} from '../states/ErrorState';
 import {Text} from '../Text';
 import {messages} from './messages';
-import Svg, {Path} from 'react-native-svg';
 
 interface ScannerScreenProps extends Pick<QrScannerViewProps, 'onScan'> {
   header: ReactNode;

@@ -57,6 +57,8 @@ export function ReorderableList<Item>({
     <Animated.ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={dragState.handleScroll}
       onLayout={handleViewportLayout}
       contentContainerStyle={[styles.content, {paddingBottom}]}>
       <View onLayout={handleHeaderLayout} style={styles.header}>

@@ -3,11 +3,12 @@ import Animated, {
   clamp,
   scrollTo,
   useAnimatedReaction,
+  useAnimatedScrollHandler,
   useDerivedValue,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
 } from 'react-native-reanimated';
 import {moveItem} from './moveItem';
@@ -34,6 +35,7 @@ export interface DragState {
   /** The top of the dragged row, from the first row. */
   dragTop: Readonly<SharedValue<number>>;
   scrollOffset: SharedValue<number>;
+  handleScroll: ScrollHandlerProcessed;
   setAutoScrollActive: (isActive: boolean) => void;
 }
 
@@ -48,7 +50,10 @@ export function useDragState(
 ): DragState {
   const order = useSharedValue(keys);
   const drag = useSharedValue<Drag | null>(null);
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({contentOffset}) => {
+    scrollOffset.set(contentOffset.y);
+  });
   const maxTop = (keys.length - 1) * rowHeight;
 
   useEffect(() => {
@@ -101,6 +106,7 @@ export function useDragState(
     drag,
     dragTop,
     scrollOffset,
+    handleScroll,
     setAutoScrollActive: autoScroll.setActive,
   };
 }

@@ -1,5 +1,4 @@
 import {create, type BitMatrix, type QRCodeMaskPattern} from 'qrcode';
-
 import {POINTS_PER_MM} from './paper';
 
 /** An office printer and a phone camera do not resolve smaller modules reliably. */

@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-
 import {nodeFallbackFonts, nodeFontFiles} from '../../dev/services/nodeFonts';
 import type {Size} from '../../imaging/types';
 import {readDocumentFonts} from '../../studio/documents/text/readDocumentFonts';

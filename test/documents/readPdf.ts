@@ -1,12 +1,14 @@
 import {PDFiumLibrary} from '@hyzyla/pdfium';
 import jsQR from 'jsqr';
-
+import {readFileSync} from 'node:fs';
 import type {RgbaImage} from '../../imaging/types';
 import type {Rectangle} from '../../studio/documents/layout/elements';
 
 export const PRINT_DPI = 300;
 
-const libraryPromise = PDFiumLibrary.init();
+const libraryPromise = PDFiumLibrary.init({
+  wasmBinary: readFileSync(require.resolve('@hyzyla/pdfium/pdfium.wasm')),
+});
 
 async function openPdf(bytes: Uint8Array) {
   return (await libraryPromise).loadDocument(bytes);

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {formatDocumentTitle} from '../../components/documents/describeDocument';
+import {messages as documentMessages} from '../../components/documents/messages';
 import {useDocumentActions} from '../../components/documents/useDocumentActions';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
@@ -20,7 +21,6 @@ import {
 import {DocumentFileUnavailableError} from '../../studio/documents/errors';
 import {DocumentPages} from './DocumentPages';
 import {messages} from './messages';
-import {messages as documentMessages} from '../../components/documents/messages';
 
 export function DocumentViewer({
   documentId,

@@ -44,18 +44,10 @@ export function DocumentsSheet({
     Boolean(detailsQuery.data?.work.artist) &&
     documentsQuery.data?.every(({kind}) => kind !== 'certificate');
 
-  async function startDocument(kind: DocumentKind): Promise<void> {
-    if (kind !== 'certificate' || !isReadyToCertify) {
-      return replaceScreen('NewDocument', {kind, workIds});
-    }
-    const documentId = await createDocument({
-      kind,
-      workIds,
-      options: {paper, artistName: ''},
-    });
-    if (documentId) {
-      await replaceScreen('DocumentViewer', {documentId});
-    }
+  function startDocument(kind: DocumentKind): Promise<void> {
+    return kind === 'certificate' && isReadyToCertify
+      ? createDocument({kind, workIds, options: {paper, artistName: ''}})
+      : replaceScreen('NewDocument', {kind, workIds});
   }
 
   return (

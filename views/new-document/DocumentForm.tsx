@@ -5,7 +5,6 @@ import {getFieldErrors, parseFields} from '../../catalog/validation';
 import {useCreateDocument} from '../../components/documents/useCreateDocument';
 import {useDocumentDefaults} from '../../components/documents/useDocumentDefaults';
 import {describeFieldError} from '../../i18n/describeError';
-import {useNavigation} from '../../navigation/useNavigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectAllSettings} from '../../store/settings';
 import {DocumentOptions, type DocumentOptionsProps} from './DocumentOptions';
@@ -21,7 +20,6 @@ import {messages} from './messages';
 export function DocumentForm(props: DocumentOptionsProps): ReactElement {
   const {kind, works} = props;
   const intl = useIntl();
-  const {replaceScreen} = useNavigation();
   const {defaultArtist} = useStoreSelector(selectAllSettings);
   const [{paper, sheetNames, contact, statement}, updateDefaults] =
     useDocumentDefaults();
@@ -60,14 +58,11 @@ export function DocumentForm(props: DocumentOptionsProps): ReactElement {
       sheetName,
       startIndex: limitStartIndex(values.startIndex, sheetName),
     };
-    const documentId = await createDocument({
+    await createDocument({
       kind,
       workIds: works.map(({work}) => work.id),
       options,
     });
-    if (documentId) {
-      await replaceScreen('DocumentViewer', {documentId});
-    }
   }
 
   return (

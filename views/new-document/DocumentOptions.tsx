@@ -5,15 +5,12 @@ import {documentKindMessages} from '../../components/documents/messages';
 import {PaperControl} from '../../components/documents/PaperControl';
 import {ToggleField} from '../../components/forms/ToggleField';
 import {ListGroup} from '../../components/lists/ListGroup';
-import {RowContent} from '../../components/lists/RowContent';
-import {ReorderableList} from '../../components/reorderable-list/ReorderableList';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
-import {TextButton} from '../../components/TextButton';
 import {WorkSummary} from '../../components/works/WorkSummary';
-import {commonMessages} from '../../i18n/commonMessages';
+import {TextButton} from '../../components/TextButton';
 import type {DocumentKind} from '../../studio/documents/types';
-import {BookletFields} from './BookletFields';
+import {BookletEditor} from './BookletEditor';
 import {CertificateFields} from './CertificateFields';
 import {LabelFields} from './LabelFields';
 import {messages} from './messages';
@@ -56,9 +53,6 @@ export function DocumentOptions({
     header: <OptionsHeader hasReordered={hasReordered} />,
     footer: <SubmitButton kind={kind} />,
   };
-  const title = (
-    <ScreenTitle title={formatMessage(documentKindMessages[kind])} />
-  );
   const changeButton = (
     <TextButton
       label={formatMessage(messages.change)}
@@ -66,39 +60,17 @@ export function DocumentOptions({
       onPress={() => setIsChoosing(true)}
     />
   );
-  const workCount = formatMessage(commonMessages.workCount, {
-    count: works.length,
-  });
 
   if (kind === 'booklet') {
     return (
       <Screen {...frame} layout="list">
-        <ReorderableList
-          items={works}
-          getKey={({work}) => work.id}
-          getLabel={({work}) => work.title}
-          renderItem={({work, currentVersion}) => (
-            <WorkSummary
-              image={currentVersion}
-              title={work.title}
-              details={[work.year, work.medium]}
-            />
-          )}
-          onReorder={items => {
+        <BookletEditor
+          works={works}
+          changeButton={changeButton}
+          onReorder={workIds => {
             setHasReordered(true);
-            onChangeWorks(items.map(({work}) => work.id));
+            onChangeWorks(workIds);
           }}
-          header={
-            <>
-              {title}
-              <BookletFields workCount={works.length} />
-              <RowContent
-                title={workCount}
-                description={formatMessage(messages.pageOrderHint)}
-                trailing={changeButton}
-              />
-            </>
-          }
         />
       </Screen>
     );
@@ -108,7 +80,7 @@ export function DocumentOptions({
   const otherCount = works.length - 1;
   return (
     <Screen {...frame}>
-      {title}
+      <ScreenTitle title={formatMessage(documentKindMessages[kind])} />
       <WorkSummary
         image={currentVersion}
         title={work.title}

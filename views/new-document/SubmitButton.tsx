@@ -2,9 +2,9 @@ import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
+import {FieldError} from '../../components/forms/FieldFrame';
 import type {DocumentKind} from '../../studio/documents/types';
 import {messages} from './messages';
-import {FieldError} from '../../components/forms/FieldFrame';
 
 export function SubmitButton({kind}: {kind: DocumentKind}): ReactElement {
   const {formatMessage} = useIntl();
@@ -12,7 +12,7 @@ export function SubmitButton({kind}: {kind: DocumentKind}): ReactElement {
   const isCertificate = kind === 'certificate';
   return (
     <>
-      {/* A booklet's fields can be far above the part of the list that is in view. */}
+      {/* A booklet's fields can be on the tab that is not in view. */}
       {kind === 'booklet' && submitCount > 0 && !isValid && (
         <FieldError message={formatMessage(messages.invalidFields)} />
       )}

@@ -14,17 +14,15 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
 import {NoMatches} from '../../components/states/NoMatches';
 import {Skeleton} from '../../components/states/Skeleton';
+import {WorkSummary} from '../../components/works/WorkSummary';
 import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
 import {Touchable} from '../../components/Touchable';
-import {WorkSummary} from '../../components/works/WorkSummary';
+import {useLibraryWorks} from '../../components/works/useLibraryWorks';
 import {useDebouncedValue} from '../../helpers/useDebouncedValue';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useBackButton} from '../../navigation/useBackButton';
-import {
-  useListWorkIdsMutation,
-  useListWorksInfiniteQuery,
-} from '../../store/works';
+import {useListWorkIdsMutation} from '../../store/works';
 import type {DocumentKind} from '../../studio/documents/types';
 import {CheckMark} from './CheckMark';
 import {CollectionChips} from './CollectionChips';
@@ -56,9 +54,7 @@ export function WorkChooser({
     search: useDebouncedValue(search),
     collectionId,
   };
-  const {data, currentData, isError, hasNextPage, fetchNextPage, refetch} =
-    useListWorksInfiniteQuery(query);
-  const tiles = isError || !data ? [] : data.pages.flatMap(page => page.tiles);
+  const {state, tiles, loadNextPage, reloadWorks} = useLibraryWorks(query);
   const [listWorkIds] = useListWorkIdsMutation();
   const allowsMultiple =
     kind === 'booklet' || kind === 'labels' || initialWorkIds.length > 1;
@@ -87,10 +83,10 @@ export function WorkChooser({
   }
 
   function renderPlaceholder(): ReactElement {
-    if (isError) {
-      return <ErrorState onRetry={refetch} />;
+    if (state === 'error') {
+      return <ErrorState onRetry={reloadWorks} />;
     }
-    if (!currentData) {
+    if (state === 'loading') {
       return <Skeleton heights={[56, 56, 56, 56]} />;
     }
     if (query.search || collectionId) {
@@ -182,7 +178,7 @@ export function WorkChooser({
         data={tiles}
         extraData={selectedIds}
         renderItem={({item}) => renderWork(item)}
-        onEndReached={() => hasNextPage && fetchNextPage()}
+        onEndReached={loadNextPage}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <>

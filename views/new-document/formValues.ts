@@ -1,3 +1,4 @@
+import {object, type Schema, type StringSchema} from 'yup';
 import type {Work} from '../../catalog/types';
 import {createTextSchema, type FieldError} from '../../catalog/validation';
 import type {WorkDetails} from '../../catalog/works/workDetails';
@@ -11,7 +12,6 @@ import type {BookletOptions} from '../../studio/documents/templates/booklet';
 import type {LabelOptions} from '../../studio/documents/templates/labels';
 import type {WorkSheetOptions} from '../../studio/documents/templates/workSheet';
 import type {DocumentKind} from '../../studio/documents/types';
-import {object, type Schema, type StringSchema} from 'yup';
 
 /** The paper and the label sheet are settings, so they are not part of the form. */
 export type DocumentFormValues = Omit<

@@ -77,8 +77,7 @@ export const messages = {
   },
   certifiedDescription: {
     id: 'newDocument.certifiedDescription',
-    defaultMessage:
-      'This work has certificate {serial}. A new one gets its own serial.',
+    defaultMessage: '{serial}. A new certificate gets its own serial.',
   },
   open: {id: 'newDocument.open', defaultMessage: 'Open'},
   labelSheet: {id: 'newDocument.labelSheet', defaultMessage: 'Label sheet'},
@@ -142,8 +141,10 @@ export const messages = {
   },
   invalidFields: {
     id: 'newDocument.invalidFields',
-    defaultMessage: 'Check the marked field above.',
+    defaultMessage: 'Check the marked field under “Cover and text”.',
   },
+  orderTab: {id: 'newDocument.orderTab', defaultMessage: 'Page order'},
+  textTab: {id: 'newDocument.textTab', defaultMessage: 'Cover and text'},
   pageOrderHint: {
     id: 'newDocument.pageOrderHint',
     defaultMessage: 'Drag to reorder. The first work is also the cover.',

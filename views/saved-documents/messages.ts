@@ -4,7 +4,7 @@ export const messages = {
   title: {id: 'savedDocuments.title', defaultMessage: 'Saved documents'},
   description: {
     id: 'savedDocuments.description',
-    defaultMessage: 'They’re yours to open and share, with or without Studio.',
+    defaultMessage: 'Yours to keep, with or without Studio.',
   },
   search: {
     id: 'savedDocuments.search',

@@ -5,8 +5,11 @@ import {ListGroup} from '../../components/lists/ListGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
+import {DocumentsIllustration} from '../../components/studio/DocumentsIllustration';
+import {StudioRow} from '../../components/studio/StudioRow';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useListDocumentsQuery} from '../../store/documents';
+import {useListPresetsQuery} from '../../store/presets';
 import type {DocumentKind} from '../../studio/documents/types';
 import {messages} from './messages';
 
@@ -14,6 +17,7 @@ export function Studio(): ReactElement {
   const {formatMessage, formatNumber} = useIntl();
   const {openScreen} = useNavigation();
   const {data: documents} = useListDocumentsQuery({});
+  const {data: presets} = useListPresetsQuery();
 
   const formatCount = (items: unknown[] = []): string | undefined =>
     items.length > 0 ? formatNumber(items.length) : undefined;
@@ -27,6 +31,7 @@ export function Studio(): ReactElement {
   return (
     <Screen>
       <ScreenTitle title={formatMessage(messages.title)} />
+      <DocumentsIllustration />
       <ListGroup title={formatMessage(messages.forOneWork)}>
         {renderKindRow('passport')}
         {renderKindRow('specSheet')}
@@ -35,6 +40,12 @@ export function Studio(): ReactElement {
       <ListGroup title={formatMessage(messages.forLibrary)}>
         {renderKindRow('booklet')}
         {renderKindRow('labels')}
+        <StudioRow
+          icon="tag"
+          title={formatMessage(messages.presets)}
+          value={formatCount(presets)}
+          onPress={() => openScreen('Presets')}
+        />
         <ListRow
           icon="stack"
           title={formatMessage(messages.savedDocuments)}

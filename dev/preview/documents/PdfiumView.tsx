@@ -10,7 +10,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import type {PdfViewProps} from '../../../services/PdfViewer';
 import {drawPdfPage, openPdf} from './pdfium';
 
-const PAGE_DPI = 150;
+const PIXELS_PER_POINT = 2;
 const CANVAS_STYLE = {
   width: '100%',
   aspectRatio: 'auto 210 / 297',
@@ -27,8 +27,14 @@ function PdfPage({
 }): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   useEffect(() => {
-    if (canvasRef.current) {
-      drawPdfPage(canvasRef.current, pdf, pageIndex, PAGE_DPI);
+    const canvas = canvasRef.current;
+    if (canvas) {
+      drawPdfPage(
+        canvas,
+        pdf,
+        pageIndex,
+        canvas.clientWidth * PIXELS_PER_POINT,
+      );
     }
   }, [pdf, pageIndex]);
   return <canvas ref={canvasRef} style={CANVAS_STYLE} />;

@@ -7,7 +7,7 @@ import {ObservableValue} from '../../ObservableValue';
 import {useObservableValue} from '../controls/inputs';
 import {drawPdfPage, openPdf} from './pdfium';
 
-const PAGE_DPI = 250;
+const PAGE_WIDTH_PX = 2000;
 const SCAN_INTERVAL_MS = 500;
 
 /** Holds one label's code, but never two, which jsQR cannot tell apart. */
@@ -82,7 +82,7 @@ export class ScannerSimulator implements QrScanner {
   async showFirstPage(pdfUri: string): Promise<void> {
     const canvas = document.createElement('canvas');
     const pdf = await openPdf(pdfUri);
-    await drawPdfPage(canvas, pdf, 0, PAGE_DPI);
+    await drawPdfPage(canvas, pdf, 0, PAGE_WIDTH_PX);
     pdf.destroy();
     this.picture.setValue(canvas);
   }

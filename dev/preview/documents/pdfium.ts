@@ -9,16 +9,16 @@ export async function openPdf(uri: string): Promise<PDFiumDocument> {
   return (await libraryPromise).loadDocument(await fetchBytes(uri));
 }
 
-/** Resizes `canvas` to the page at `dpi`, and draws the page. */
+/** Resizes `canvas` to a width of about `widthPx`, and draws the page. */
 export async function drawPdfPage(
   canvas: HTMLCanvasElement,
   pdf: PDFiumDocument,
   pageIndex: number,
-  dpi: number,
+  widthPx: number,
 ): Promise<void> {
-  const {data, width, height} = await pdf
-    .getPage(pageIndex)
-    .render({scale: dpi / 72, render: 'bitmap'});
+  const page = pdf.getPage(pageIndex);
+  const scale = widthPx / page.getOriginalSize().originalWidth;
+  const {data, width, height} = await page.render({scale, render: 'bitmap'});
   Object.assign(canvas, {width, height});
   canvas
     .getContext('2d')

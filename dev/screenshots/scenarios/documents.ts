@@ -1,5 +1,9 @@
 import type {ScreenshotSession} from '../ScreenshotSession';
 
+async function startSubscription(session: ScreenshotSession): Promise<void> {
+  await session.controls.getByText('Start the subscription').click();
+}
+
 async function startDocument(
   session: ScreenshotSession,
   name: RegExp,
@@ -7,6 +11,7 @@ async function startDocument(
   await session.openSampleLibrary();
   await session.openSection('Studio');
   await session.saveScreenshot('studio', 'locked');
+  await startSubscription(session);
   await session.pressControl(name);
 }
 
@@ -57,17 +62,15 @@ export async function showBooklet(session: ScreenshotSession): Promise<void> {
   await session.pressControl(/^Red Field/);
   await session.saveScreenshot('work-chooser', 'multiple');
   await session.pressControl(/^Continue/);
-  await session.saveScreenshot('booklet-editor', 'cover');
+  await session.pressControl('Cover and text');
+  await session.saveScreenshot('booklet-editor', 'text');
+  await session.pressControl('Page order');
 
-  await session
-    .getControl(/^Reorder/)
-    .nth(5)
-    .scrollIntoViewIfNeeded();
   const handle = session.getControl('Reorder Blue Fern');
   await handle.hover();
   const bounds = await handle.boundingBox();
   await mouse.down();
-  await mouse.move(bounds!.x + 22, bounds!.y - 70, {steps: 8});
+  await mouse.move(bounds!.x + 22, bounds!.y - 50, {steps: 8});
   await session.saveScreenshot('booklet-editor', 'dragging');
   await mouse.up();
   await session.saveScreenshot('booklet-editor', 'reordered');
@@ -83,6 +86,47 @@ export async function showEmptyStudio(
   await session.pressControl(/^Saved documents/);
   await session.saveScreenshot('saved-documents', 'empty');
   await session.pressControl('Create a document');
+  await startSubscription(session);
   await session.pressControl(/^Spec sheet/);
   await session.saveScreenshot('work-chooser', 'empty');
+}
+
+export async function showScanner(session: ScreenshotSession): Promise<void> {
+  const codeInput = session.controls.getByLabel('Code text');
+  await session.openSampleLibrary();
+  await session.pressControl(/^Harbor at Dusk/);
+  await session.pressControl('Documents');
+  await session.saveScreenshot('documents-sheet', 'locked');
+  await session.pressControl(/^Certificate/);
+  await session.pressControl('Subscribe');
+  await waitForViewer(session);
+  await session.saveScreenshot('document-viewer', 'certificate');
+  await session.pressControl('Back');
+  await session.getControl(/^Actions for Certificate/).scrollIntoViewIfNeeded();
+  await session.saveScreenshot('work-detail', 'documents');
+  await session.pressControl('Back');
+
+  await session.pressControl('Select');
+  await session.pressControl(/^Harbor at Dusk/);
+  await session.pressControl(/^Red Field/);
+  await session.pressControl('Documents');
+  await session.saveScreenshot('documents-sheet', 'selection');
+  await session.pressBackButton();
+  await session.pressControl('Delete');
+  await session.waitForText('Delete 2 works?');
+  await session.pressControl('Delete');
+
+  await session.pressControl('Scan a label');
+  await session.saveScreenshot('scan-label', 'scanning');
+  await codeInput.fill('https://example.com');
+  await session.waitForText('Not a Recto label');
+  await session.saveScreenshot('scan-label', 'foreign-code');
+  await codeInput.fill('work:1234|inv:|title:Winter Orchard');
+  await session.pressControl('Scan another');
+  await session.waitForText('Not in this library');
+  await session.saveScreenshot('scan-label', 'other-library');
+  await session.controls.getByText('Show the last opened PDF').click();
+  await session.pressControl('Scan another');
+  await session.waitForText('This work is in the trash');
+  await session.saveScreenshot('scan-label', 'trashed-work');
 }

@@ -11,7 +11,6 @@ import {
   type PDFPage,
   type PDFRef,
 } from '@cantoo/pdf-lib';
-
 import {fitLongEdge} from '../../../imaging/geometry/fitSize';
 import type {
   ImageElement,

@@ -20,7 +20,6 @@ import {
   type PDFFont,
   type PDFPage,
 } from '@cantoo/pdf-lib';
-
 import type {Point} from '../../../imaging/types';
 import type {TextElement} from '../layout/elements';
 import {DISABLED_FONT_FEATURES} from '../text/FontMetrics';

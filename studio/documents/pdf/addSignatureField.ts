@@ -1,5 +1,4 @@
 import {AnnotationFlags, PDFString, type PDFPage} from '@cantoo/pdf-lib';
-
 import type {Rectangle} from '../layout/elements';
 
 /** Adds an empty form field that a PDF reader can sign. `bounds` is in PDF coordinates. */

@@ -1,5 +1,4 @@
 import type {PDFDocument, PDFRef} from '@cantoo/pdf-lib';
-
 import {encodeQrCode} from '../qrCode';
 
 /**

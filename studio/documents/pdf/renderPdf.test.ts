@@ -1,5 +1,4 @@
 import {PDFDocument, PrintScaling} from '@cantoo/pdf-lib';
-
 import {TaskCancelledError} from '../../../services/task';
 import {
   createTestResources,

@@ -1,6 +1,5 @@
 import fontkit from '@cantoo/fontkit';
 import {PDFDocument, PrintScaling} from '@cantoo/pdf-lib';
-
 import {reportProgress, type TaskControl} from '../../../services/task';
 import type {DocumentLayout} from '../layout/elements';
 import {TextShaper} from '../text/TextShaper';

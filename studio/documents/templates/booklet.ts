@@ -1,4 +1,5 @@
 import {formatDimensions} from '../../../catalog/captions';
+import {formatPrice} from '../../../catalog/works/formatPrice';
 import {
   createGap,
   createImageBlock,
@@ -18,12 +19,12 @@ import {
   type TextFrame,
 } from '../layout/textBlocks';
 import {PAPER_SIZES, type PaperName} from '../paper';
-import type {TextShaper} from '../text/TextShaper';
+import {TextShaper} from '../text/TextShaper';
 import type {DocumentImage, DocumentWork} from '../types';
 import {DOCUMENT_TEXT} from './documentText';
 import {createPageFooter, getContentColumn} from './pageMargins';
 import {TEXT_STYLES} from './styles';
-import {createWorkHeading, formatWorkPrice} from './workBlocks';
+import {createWorkHeading} from './workBlocks';
 
 export interface BookletOptions {
   paper: PaperName;
@@ -138,7 +139,7 @@ function layOutWork(
   const details = [work.medium, formatDimensions(work), work.edition]
     .filter(Boolean)
     .join('\n');
-  const price = includesPrice ? formatWorkPrice(work) : '';
+  const price = includesPrice ? formatPrice(work) : '';
   const caption = stackBlocks([
     createGap(24),
     createWorkHeading(shaper, {...work, artist}, frame, CAPTION_TITLE_STYLE),

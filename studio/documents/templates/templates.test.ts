@@ -1,5 +1,4 @@
 import {PDFDocument, PDFSignature} from '@cantoo/pdf-lib';
-
 import {createTestResources} from '../../../test/documents/createTestResources';
 import {
   createLongestWork,

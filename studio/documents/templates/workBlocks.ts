@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
-
 import {formatDimensions} from '../../../catalog/captions';
+import {formatPrice} from '../../../catalog/works/formatPrice';
 import {
   createGap,
   joinColumns,
@@ -13,7 +13,7 @@ import {
   createTextBlock,
   type TextFrame,
 } from '../layout/textBlocks';
-import type {TextShaper} from '../text/TextShaper';
+import {TextShaper} from '../text/TextShaper';
 import type {TextSpan, TextStyle} from '../text/types';
 import type {DocumentWork} from '../types';
 import {DOCUMENT_TEXT} from './documentText';
@@ -25,18 +25,6 @@ const FACT_ROW_PADDING_PT = 6;
 /** Spells out the month, so that the date reads the same in every country. */
 export function formatDocumentDate(isoTime: string): string {
   return format(new Date(isoTime), 'd MMMM yyyy');
-}
-
-/** Returns an empty string for a work without a price. */
-export function formatWorkPrice({price, currency}: DocumentWork): string {
-  if (price === null) {
-    return '';
-  }
-  return new Intl.NumberFormat('en-US', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: Number.isInteger(price) ? 0 : undefined,
-  }).format(price);
 }
 
 /** Returns the title in italics, followed by the year. */
@@ -73,7 +61,7 @@ export function createFactTable(
     [DOCUMENT_TEXT.dimensions, formatDimensions(work)],
     [DOCUMENT_TEXT.edition, work.edition],
     [DOCUMENT_TEXT.inventoryNumber, work.inventoryNumber ?? ''],
-    [DOCUMENT_TEXT.price, includesPrice ? formatWorkPrice(work) : ''],
+    [DOCUMENT_TEXT.price, includesPrice ? formatPrice(work) : ''],
   ].filter(([, value]) => value !== '');
   const rule: Block = {
     height: FACT_ROW_PADDING_PT,

@@ -6,7 +6,6 @@ import {
   type SkParagraph,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
-
 import {POINTS_PER_INCH} from '../paper';
 import type {
   DocumentFontFiles,

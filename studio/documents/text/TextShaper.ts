@@ -1,5 +1,4 @@
 import {collectGraphemes} from 'unicode-segmenter/grapheme';
-
 import {hasRightToLeftText} from './direction';
 import {FontMetrics} from './FontMetrics';
 import type {

@@ -1,5 +1,4 @@
 import {collectGraphemes} from 'unicode-segmenter/grapheme';
-
 import {breakLines, type TextRange} from './breakLines';
 import {isRightToLeftParagraph} from './direction';
 import type {TextShaper} from './TextShaper';
