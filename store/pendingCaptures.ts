@@ -72,7 +72,7 @@ export const {
       ),
       invalidatesTags: ['PendingCapture', 'Work'],
     }),
-    savePendingCaptures: build.mutation<ImageVersion[], BatchSave>({
+    savePendingCaptures: build.mutation<void, BatchSave>({
       queryFn: createQueryFn(({catalog}, save) =>
         savePendingCaptures(catalog, save),
       ),

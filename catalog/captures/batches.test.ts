@@ -92,8 +92,10 @@ describe('a batch', () => {
     const {captures} = await importPhotos(catalog, {
       photos: await createPickedPhotos(40),
       target: NEW_WORK,
-    });
-    const versions = await savePendingCaptures(catalog, {
+    });    const versions = [];
+
+    await savePendingCaptures(catalog, {
+      onSaved: version => versions.push(version),
       pendingCaptureIds: captures.map(capture => capture.id),
       defaults: {},
       onProgress: () => catalog.clock.advance(1),

@@ -25,6 +25,8 @@ export interface CaptureSave {
 export interface BatchSave extends TaskControl {
   pendingCaptureIds: string[];
   defaults: PresetFields;
+  /** Called for each capture, so the caller also learns what was saved before a failure or cancellation. */
+  onSaved: (version: ImageVersion) => void;
 }
 
 function createWork(
@@ -111,14 +113,10 @@ export async function savePendingCapture(
 /** Saves the captures in order. After a failure or cancellation, the rest are still pending. */
 export async function savePendingCaptures(
   catalog: Catalog,
-  {pendingCaptureIds, defaults, ...control}: BatchSave,
-): Promise<ImageVersion[]> {
-  const versions: ImageVersion[] = [];
-  for (const pendingCaptureId of pendingCaptureIds) {
-    await reportProgress(control, versions.length, pendingCaptureIds.length);
-    versions.push(
-      await savePendingCapture(catalog, {pendingCaptureId, defaults}),
-    );
+  {pendingCaptureIds, defaults, onSaved, ...control}: BatchSave,
+): Promise<void> {
+  for (const [index, pendingCaptureId] of pendingCaptureIds.entries()) {
+    await reportProgress(control, index, pendingCaptureIds.length);
+    onSaved(await savePendingCapture(catalog, {pendingCaptureId, defaults}));
   }
-  return versions;
 }

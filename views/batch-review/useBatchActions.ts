@@ -7,8 +7,8 @@ import {useFinishSaving} from '../../components/pending-captures/useFinishSaving
 import {useWorkDefaults} from '../../components/pending-captures/useWorkDefaults';
 import {useRunWithProgress} from '../../components/sheets/useRunWithProgress';
 import {useToasts} from '../../components/toasts/useToasts';
-import {reportProgress, type TaskControl} from '../../services/task';
-import {useSavePendingCaptureMutation} from '../../store/pendingCaptures';
+import type {TaskControl} from '../../services/task';
+import {useSavePendingCapturesMutation} from '../../store/pendingCaptures';
 import {messages} from './messages';
 
 interface BatchActions {
@@ -30,7 +30,7 @@ export function useBatchActions(
   const discardCaptures = useDiscardCaptures();
   const finishSaving = useFinishSaving();
   const defaults = useWorkDefaults();
-  const [savePendingCapture] = useSavePendingCaptureMutation();
+  const [savePendingCaptures] = useSavePendingCapturesMutation();
   const [isSaving, setIsSaving] = useState(false);
   // Accumulates across cancelled and failed attempts, so that the form covers every saved work.
   const savedWorkIds = useRef([...earlierWorkIds]);
@@ -40,15 +40,13 @@ export function useBatchActions(
     return finishSaving(savedWorkIds.current, captures[0].target);
   }
 
-  async function saveCaptures(control: TaskControl): Promise<void> {
-    for (const [index, pendingCaptureId] of pendingCaptureIds.entries()) {
-      await reportProgress(control, index, pendingCaptureIds.length);
-      const {workId} = await savePendingCapture({
-        pendingCaptureId,
-        defaults,
-      }).unwrap();
-      savedWorkIds.current.push(workId);
-    }
+  function saveCaptures(control: TaskControl): Promise<void> {
+    return savePendingCaptures({
+      ...control,
+      pendingCaptureIds,
+      defaults,
+      onSaved: ({workId}) => savedWorkIds.current.push(workId),
+    }).unwrap();
   }
 
   async function saveBatch(): Promise<void> {
