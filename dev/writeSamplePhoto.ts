@@ -31,8 +31,13 @@ export async function createTemporaryPath(fileName: string): Promise<string> {
 /** Writes a temporary JPEG of a sample artwork in perspective on a wall, and returns its path. */
 export async function writeSamplePhoto(artworkName: string): Promise<string> {
   const {width, height} = PHOTO_SIZE;
-  const pixels = await sharp(getSampleArtworkPath('surfaces/plaster-wall')).resize(PHOTO_SIZE).raw().toBuffer();
-  const {data: artworkPixels, info: artworkSize} = await sharp(getSampleArtworkPath(artworkName))
+  const pixels = await sharp(getSampleArtworkPath('surfaces/plaster-wall'))
+    .resize(PHOTO_SIZE)
+    .raw()
+    .toBuffer();
+  const {data: artworkPixels, info: artworkSize} = await sharp(
+    getSampleArtworkPath(artworkName),
+  )
     .resize({...ARTWORK_BOUNDS, fit: 'inside'})
     .raw()
     .toBuffer({resolveWithObject: true});
@@ -43,14 +48,27 @@ export async function writeSamplePhoto(artworkName: string): Promise<string> {
   const photoToArtwork = invertMatrix(getHomography(corners));
 
   for (let index = 0; index < width * height; index++) {
-    const {x, y} = projectPoint(photoToArtwork, {x: index % width, y: Math.floor(index / width)});
+    const {x, y} = projectPoint(photoToArtwork, {
+      x: index % width,
+      y: Math.floor(index / width),
+    });
     if (x >= 0 && x < 1 && y >= 0 && y < 1) {
-      const offset = CHANNEL_COUNT * (Math.floor(y * artworkSize.height) * artworkSize.width + Math.floor(x * artworkSize.width));
-      artworkPixels.copy(pixels, index * CHANNEL_COUNT, offset, offset + CHANNEL_COUNT);
+      const offset =
+        CHANNEL_COUNT *
+        (Math.floor(y * artworkSize.height) * artworkSize.width +
+          Math.floor(x * artworkSize.width));
+      artworkPixels.copy(
+        pixels,
+        index * CHANNEL_COUNT,
+        offset,
+        offset + CHANNEL_COUNT,
+      );
     }
   }
 
   const path = await createTemporaryPath(`${artworkName}.jpg`);
-  await sharp(pixels, {raw: {...PHOTO_SIZE, channels: CHANNEL_COUNT}}).jpeg({quality: 92}).toFile(path);
+  await sharp(pixels, {raw: {...PHOTO_SIZE, channels: CHANNEL_COUNT}})
+    .jpeg({quality: 92})
+    .toFile(path);
   return path;
 }

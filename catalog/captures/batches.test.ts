@@ -92,7 +92,8 @@ describe('a batch', () => {
     const {captures} = await importPhotos(catalog, {
       photos: await createPickedPhotos(40),
       target: NEW_WORK,
-    });    const versions = [];
+    });
+    const versions = [];
 
     await savePendingCaptures(catalog, {
       onSaved: version => versions.push(version),

@@ -39,6 +39,8 @@ export interface PendingCapture {
 export interface PendingCorrection {
   pendingCaptureId: string;
   correction: Correction;
+  /** The user has checked the corners, so they are no longer uncertain. */
+  confirmsCorners?: boolean;
 }
 
 const COLUMNS: Columns<PendingCapture> = {
@@ -101,11 +103,14 @@ export function listPendingCaptures(
 
 export function updatePendingCorrection(
   catalog: Catalog,
-  {pendingCaptureId, correction}: PendingCorrection,
+  {pendingCaptureId, correction, confirmsCorners}: PendingCorrection,
 ): Promise<void> {
   return runTransaction(catalog, async transaction => {
     const capture = await getPendingCapture(transaction, pendingCaptureId);
-    await putPendingCapture(transaction, {...capture, correction});
+    const analysis = confirmsCorners
+      ? {...capture.analysis, hasUncertainCorners: false}
+      : capture.analysis;
+    await putPendingCapture(transaction, {...capture, analysis, correction});
   });
 }
 

@@ -16,7 +16,7 @@ const CORNER_COLOR = 'rgba(255, 255, 255, 0.2)';
 const ACTIVE_COLOR = darkTheme.colors.accent;
 const ACTIVE_CORNER_COLOR = `${ACTIVE_COLOR}99`;
 /** Drawn under white lines, so that they show on white paper. */
-export const CONTRAST_COLOR = 'rgba(0, 0, 0, 0.35)';
+export const CONTRAST_COLOR = 'rgba(0, 0, 0, 0.5)';
 
 export function getQuadPath(quad: Quad): string {
   'worklet';

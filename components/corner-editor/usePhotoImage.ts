@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import type {SkImage} from '@shopify/react-native-skia';
-import {useEffect, useMemo} from 'react';
+import {useMemo} from 'react';
 import {sampleColor} from '../../imaging/color/sampleColor';
 import {createSkiaImage} from '../../imaging/rendering/skiaPixels';
 import type {Point, RgbColor} from '../../imaging/types';
@@ -19,7 +19,10 @@ interface PhotoImageResult {
   refetch: () => void;
 }
 
-/** Decodes the stored photo at `path`, and releases its memory on unmount. */
+/**
+ * Decodes the stored photo at `path`. The image is left to the garbage collector,
+ * because a `<Canvas>` can draw once more after its parent unmounts, and a disposed image throws.
+ */
 export function usePhotoImage(path: string | undefined): PhotoImageResult {
   const {
     currentData: pixels,
@@ -34,8 +37,6 @@ export function usePhotoImage(path: string | undefined): PhotoImageResult {
       },
     [pixels],
   );
-
-  useEffect(() => () => photoImage?.image.dispose(), [photoImage]);
 
   return {photoImage, error, refetch};
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
@@ -22,7 +23,7 @@ export function BatchReview({
   savedWorkIds = [],
 }: CorrectRouteParams['BatchReview']): ReactElement {
   const {formatMessage} = useIntl();
-  const {closeScreen} = useNavigation();
+  const {closeScreen, replaceScreen} = useNavigation();
   const isScreenVisible = useIsScreenVisible();
   const {
     data: captures = [],
@@ -66,6 +67,18 @@ export function BatchReview({
         />
       }
       title={formatMessage(messages.title)}
+      trailing={
+        captures[0]?.source === 'camera' && (
+          <IconButton
+            icon="camera"
+            edge="end"
+            accessibilityLabel={formatMessage(messages.captureMore)}
+            onPress={() =>
+              replaceScreen('Capture', {target: captures[0].target, batchId})
+            }
+          />
+        )
+      }
     />
   );
   if (!hasCaptures) {

@@ -2,6 +2,7 @@ import type {MessageTable} from '../../i18n/MessageTable';
 
 export const messages = {
   title: {id: 'batchReview.title', defaultMessage: 'Review'},
+  captureMore: {id: 'batchReview.captureMore', defaultMessage: 'Capture more'},
   summary: {
     id: 'batchReview.summary',
     defaultMessage:

@@ -21,7 +21,11 @@ export function AdjustMode({
   const {data: capture} = useGetPendingCaptureQuery(pendingCaptureId);
 
   async function storeEdits(correction: Correction): Promise<void> {
-    await updatePendingCorrection({pendingCaptureId, correction}).unwrap();
+    await updatePendingCorrection({
+      pendingCaptureId,
+      correction,
+      confirmsCorners: true,
+    }).unwrap();
     await closeScreen();
   }
 

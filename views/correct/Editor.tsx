@@ -28,7 +28,7 @@ export interface EditorOptions extends HeaderLabels {
   /** What detection found when the photo was stored. A saved version has none. */
   analysis?: PhotoAnalysis;
   /** If it rejects, the editor shows the error and keeps the edits. */
-  onSave: (correction: Correction) => Promise<void>;
+  onSave: (correction: Correction, isEdited: boolean) => Promise<void>;
   /** `edits` is null if nothing changed. */
   onCancel: (edits: Correction | null) => void;
   onReviewAll?: (edits: Correction | null) => void;
@@ -66,7 +66,7 @@ export function Editor({
   async function saveCorrection(): Promise<void> {
     setIsSaving(true);
     try {
-      await onSave(correction);
+      await onSave(correction, edits !== null);
     } catch (error) {
       showError(error, formatMessage(messages.saveFailed));
       setIsSaving(false);

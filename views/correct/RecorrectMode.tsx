@@ -11,8 +11,13 @@ export function RecorrectMode({versionId}: {versionId: string}): ReactElement {
   const cancelEditing = useCancelEditing();
   const [recorrectVersion] = useRecorrectVersionMutation();
 
-  async function saveVersion(correction: Correction): Promise<void> {
-    await recorrectVersion({versionId, correction}).unwrap();
+  async function saveVersion(
+    correction: Correction,
+    isEdited: boolean,
+  ): Promise<void> {
+    if (isEdited) {
+      await recorrectVersion({versionId, correction}).unwrap();
+    }
     await closeScreen();
   }
 

@@ -19,6 +19,8 @@ interface ToolLayoutProps {
   resetValues: Partial<Correction>;
 }
 
+const ACTION_WIDTH_PERCENT = 19;
+
 /** The picture takes the room that the controls leave. With large text the controls scroll. */
 export function ToolLayout({
   picture,
@@ -40,6 +42,7 @@ export function ToolLayout({
     isDisabled: !hasChanges(history.correction, resetValues),
     onPress: () => history.applyChanges(resetValues),
   };
+  const allActions = [undoAction, ...actions, resetAction];
   return (
     <>
       <View style={styles.picture}>{picture}</View>
@@ -48,8 +51,12 @@ export function ToolLayout({
         style={styles.panel}
         contentContainerStyle={styles.controls}>
         {children}
-        <View style={styles.actions}>
-          <ActionBar actions={[undoAction, ...actions, resetAction]} />
+        <View
+          style={[
+            styles.actions,
+            {minWidth: `${allActions.length * ACTION_WIDTH_PERCENT}%`},
+          ]}>
+          <ActionBar actions={allActions} />
         </View>
       </ScrollView>
     </>
@@ -66,5 +73,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  actions: {alignSelf: 'center', width: '100%', maxWidth: 366},
+  actions: {alignSelf: 'center', maxWidth: '100%'},
 });

@@ -44,8 +44,7 @@ export const messages = {
   },
   uncertainHint: {
     id: 'correct.uncertainHint',
-    defaultMessage:
-      'Check the corners. Recto isn’t sure it found the edges of the work.',
+    defaultMessage: 'Check the corners. The edges were hard to find.',
   },
   notConvexHint: {
     id: 'correct.notConvexHint',
@@ -91,8 +90,7 @@ export const messages = {
   },
   reduced: {
     id: 'correct.reduced',
-    defaultMessage:
-      'Will be reduced to {width, number} × {height, number} px, the largest size Recto saves.',
+    defaultMessage: 'Will be reduced to {width, number} × {height, number} px.',
   },
   saveFailed: {
     id: 'correct.saveFailed',

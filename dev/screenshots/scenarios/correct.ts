@@ -1,26 +1,42 @@
 import {writeFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import {startDrag} from '../../startDrag';
-import {createTemporaryPath, getSampleArtworkPath, writeSamplePhoto} from '../../writeSamplePhoto';
+import {
+  createTemporaryPath,
+  getSampleArtworkPath,
+  writeSamplePhoto,
+} from '../../writeSamplePhoto';
 import type {ScreenshotSession} from '../ScreenshotSession';
 
 const EMPTY_WALL_PATH = getSampleArtworkPath('surfaces/plaster-wall');
 
-async function importFiles(session: ScreenshotSession, paths: string[]): Promise<void> {
+async function importFiles(
+  session: ScreenshotSession,
+  paths: string[],
+): Promise<void> {
   await session.openEmptyLibrary();
   await session.pickFiles('Import', paths);
 }
 
-async function writeBlankPhoto(fileName: string, width: number, height: number): Promise<string> {
+async function writeBlankPhoto(
+  fileName: string,
+  width: number,
+  height: number,
+): Promise<string> {
   const path = await createTemporaryPath(fileName);
-  await sharp({create: {width, height, channels: 3, background: 'tan'}}).toFile(path);
+  await sharp({create: {width, height, channels: 3, background: 'tan'}}).toFile(
+    path,
+  );
   return path;
 }
 
 export async function showCorners(session: ScreenshotSession): Promise<void> {
   const {mouse} = session.page;
   const corner = session.screen.getByLabel('Bottom right corner');
-  await importFiles(session, await Promise.all(['harbor-dusk', 'lemons'].map(writeSamplePhoto)));
+  await importFiles(
+    session,
+    await Promise.all(['harbor-dusk', 'lemons'].map(writeSamplePhoto)),
+  );
   await corner.waitFor();
   await session.saveScreenshot('correct', 'corners');
   await startDrag(corner, {x: 1, y: 1});
@@ -44,7 +60,9 @@ export async function showCorners(session: ScreenshotSession): Promise<void> {
   await session.saveScreenshot('library', 'unsaved-photos');
 }
 
-export async function showLightAndColor(session: ScreenshotSession): Promise<void> {
+export async function showLightAndColor(
+  session: ScreenshotSession,
+): Promise<void> {
   const {page, screen} = session;
   await importFiles(session, [await writeSamplePhoto('harbor-dusk')]);
   await session.pressControl('Light');
@@ -58,7 +76,9 @@ export async function showLightAndColor(session: ScreenshotSession): Promise<voi
   await session.pressControl('White point');
   await session.pressControl('Pick white');
   await session.saveScreenshot('correct', 'eyedropper');
-  await session.getControl('Photo to pick white from').click({position: {x: 10, y: 10}});
+  await session
+    .getControl('Photo to pick white from')
+    .click({position: {x: 10, y: 10}});
   await session.saveScreenshot('correct', 'white-point');
   await session.controls.getByLabel('Free storage').selectOption('none');
   await session.pressControl('Save');
@@ -66,7 +86,9 @@ export async function showLightAndColor(session: ScreenshotSession): Promise<voi
   await session.saveScreenshot('correct', 'save-failed');
 }
 
-export async function showImportProblems(session: ScreenshotSession): Promise<void> {
+export async function showImportProblems(
+  session: ScreenshotSession,
+): Promise<void> {
   const photoAccess = session.controls.getByLabel('Photo access');
   const textPath = await createTemporaryPath('price list.jpg');
   await writeFile(textPath, 'This file holds text.');
@@ -88,16 +110,30 @@ export async function showImportProblems(session: ScreenshotSession): Promise<vo
   await session.saveScreenshot('correct', 'uncertain-and-reduced');
 }
 
-export async function showBatchReview(session: ScreenshotSession): Promise<void> {
+export async function showBatchReview(
+  session: ScreenshotSession,
+): Promise<void> {
   const [firstPath, ...otherPaths] = await Promise.all(
-    ['harbor-dusk', 'lemons', 'blue-fern', 'red-field', 'our-house'].map(writeSamplePhoto),
+    ['harbor-dusk', 'lemons', 'blue-fern', 'red-field', 'our-house'].map(
+      writeSamplePhoto,
+    ),
   );
   const blurredPath = await createTemporaryPath('blurred.jpg');
-  await sharp(await writeSamplePhoto('arches')).blur(5).toFile(blurredPath);
-  await importFiles(session, [firstPath, blurredPath, EMPTY_WALL_PATH, ...otherPaths]);
+  await sharp(await writeSamplePhoto('arches'))
+    .blur(5)
+    .toFile(blurredPath);
+  await importFiles(session, [
+    firstPath,
+    blurredPath,
+    EMPTY_WALL_PATH,
+    ...otherPaths,
+  ]);
   await session.pressControl('Review all');
   await session.waitForText(/^7 photos/);
-  await session.screen.getByRole('progressbar').first().waitFor({state: 'detached'});
+  await session.screen
+    .getByRole('progressbar')
+    .first()
+    .waitFor({state: 'detached'});
   await session.saveScreenshot('batch-review', 'content');
   await session.pressControl('Options for photo 1');
   await session.saveScreenshot('batch-review', 'options');
