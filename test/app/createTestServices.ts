@@ -32,6 +32,12 @@ function createMemorySettingsStorage() {
   };
 }
 
+/** The library's mock does not notice a change to a modal's stack, so the modal is reopened instead. */
+async function replaceModal(componentId, screen) {
+  await screenNavigator.dismissModal(componentId);
+  await screenNavigator.showModal(screen);
+}
+
 /** The services of one simulated phone, with the real navigation adapter. */
 export async function createTestServices() {
   const connection = await createTestConnection();
@@ -40,7 +46,7 @@ export async function createTestServices() {
     createId: randomUUID,
     files: new MemoryFileStorage(),
     haptics: {playEffect: jest.fn()},
-    navigator: screenNavigator,
+    navigator: {...screenNavigator, replaceModal},
     openSqlConnection: async () => connection,
     permissions: new FakePermissions(),
     photoPicker: {pickPhotos: jest.fn(async () => ({status: 'cancelled'}))},
