@@ -33,6 +33,8 @@ async function analyzeImage(image) {
   return imageProcessor.analyzePhoto(PHOTO_PATH);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('analyzePhoto', () => {
   it('finds the corners of a work', async () => {
     const {corners} = await analyzeImage(
@@ -167,7 +169,7 @@ it('rejects instead of returning a blank image when the GPU drops a draw', async
   const canvasPrototype = Object.getPrototypeOf(
     Skia.Surface.Make(1, 1).getCanvas(),
   );
-  jest.spyOn(canvasPrototype, 'drawRect').mockImplementationOnce(() => {});
+  jest.spyOn(canvasPrototype, 'drawRect').mockImplementation(() => {});
 
   const result = imageProcessor.readPixels(PHOTO_PATH, 64);
 

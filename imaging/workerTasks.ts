@@ -56,7 +56,7 @@ export function detectOutlines(photo: EncodedPhoto): Quad[] | null {
   return image && detectNestedOutlines(image).map(({corners}) => corners);
 }
 
-/** Frees the decoded photo before encoding, so at most two full-size copies exist at once. */
+/** Frees the decoded photo before encoding, which makes another full-size copy. */
 export function renderOutputs(
   photo: EncodedPhoto,
   correction: Correction,

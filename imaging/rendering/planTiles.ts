@@ -5,9 +5,6 @@ import {FULL_FRAME, type Rectangle, type Size} from '../types';
 
 export const TILE_EDGE_PX = 1024;
 
-/** Every supported GPU accepts a texture of this size. Skia does not expose the actual limit. */
-const SAFE_TEXTURE_EDGE_PX = 4096;
-
 /** The reach of the bicubic filter. */
 const FILTER_MARGIN_PX = 2;
 
@@ -42,11 +39,8 @@ function getPhotoArea(
   outputArea: Rectangle,
   outputToPhoto: Matrix3,
   photoSize: Size,
-): Rectangle | null {
+): Rectangle {
   'worklet';
-  if (getLongEdge(photoSize) <= SAFE_TEXTURE_EDGE_PX) {
-    return null;
-  }
   const corners = mapQuad(FULL_FRAME, ({x, y}) =>
     projectPoint(outputToPhoto, {
       x: outputArea.x + x * outputArea.width,
@@ -56,17 +50,21 @@ function getPhotoArea(
   return getPixelBounds(corners, FILTER_MARGIN_PX, photoSize);
 }
 
-/** Divides the output until both areas of each tile fit on the tile surface. */
+/**
+ * Divides the output until both areas of each tile fit on the tile surface.
+ * `oversizedPhoto` is the size of a photo that must be read in parts, or null.
+ */
 export function planTiles(
   outputSize: Size,
   outputToPhoto: Matrix3,
-  photoSize: Size,
+  oversizedPhoto: Size | null,
 ): Tile[] {
   'worklet';
   const tiles: Tile[] = [];
   const pendingAreas = [{x: 0, y: 0, ...outputSize}];
   for (let area = pendingAreas.pop(); area; area = pendingAreas.pop()) {
-    const photoArea = getPhotoArea(area, outputToPhoto, photoSize);
+    const photoArea =
+      oversizedPhoto && getPhotoArea(area, outputToPhoto, oversizedPhoto);
     const edgePx = Math.max(getLongEdge(area), getLongEdge(photoArea ?? area));
     if (edgePx > TILE_EDGE_PX && getLongEdge(area) > 1) {
       pendingAreas.push(...splitRectangle(area));

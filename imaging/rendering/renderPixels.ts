@@ -116,7 +116,8 @@ function drawOnTileSurface(
   return surface;
 }
 
-function runPass(pass: RenderPass, {width, height}: Size): RgbaImage {
+/** Returns null if the GPU dropped the draw. Skia reports no error then, but the tile stays transparent. */
+function runPass(pass: RenderPass, {width, height}: Size): RgbaImage | null {
   'worklet';
   const surface = drawOnTileSurface((canvas, paint) => {
     disposeAfter(createCorrectionShader(pass), shader =>
@@ -125,14 +126,19 @@ function runPass(pass: RenderPass, {width, height}: Size): RgbaImage {
     canvas.drawRect({x: 0, y: 0, width, height}, paint);
   });
   const pixels = readSkiaPixels(surface.getCanvas(), {width, height});
-  // Skia reports no error when the GPU drops a draw, but the tile then stays transparent.
-  if (!pixels || pixels.data[ALPHA_OFFSET] === 0) {
-    throw new Error(`The GPU did not render a tile of ${width} × ${height} px`);
-  }
-  return pixels;
+  return pixels?.data[ALPHA_OFFSET] ? pixels : null;
 }
 
-/** Unlike an image shader, `drawImageRect` accepts an image beyond the GPU's texture limit. */
+/** Skia does not expose the GPU's texture limit, but drops a draw whose image exceeds it. */
+function fitsInTexture(pass: RenderPass): boolean {
+  'worklet';
+  return runPass(pass, {width: 1, height: 1}) !== null;
+}
+
+/**
+ * Unlike an image shader, `drawImageRect` accepts an image beyond the texture limit.
+ * The copy is rounded to 8-bit Display P3.
+ */
 function cropImage(image: SkImage, area: Rectangle): SkImage {
   'worklet';
   const target = {...area, x: 0, y: 0};
@@ -145,7 +151,7 @@ function cropImage(image: SkImage, area: Rectangle): SkImage {
 function renderTile(
   pass: RenderPass,
   {outputArea, photoArea}: Tile,
-): RgbaImage {
+): RgbaImage | null {
   'worklet';
   const tileToPhoto = multiplyMatrices(
     pass.outputToPhoto,
@@ -161,6 +167,25 @@ function renderTile(
   return disposeAfter(cropImage(pass.image, photoArea), image =>
     runPass({...pass, image, outputToPhoto: tileToCrop}, outputArea),
   );
+}
+
+function renderTiles(
+  pass: RenderPass,
+  photoSize: Size,
+  outputSize: Size,
+): RgbaImage {
+  'worklet';
+  const oversizedPhoto = fitsInTexture(pass) ? null : photoSize;
+  const output = createRgbaImage(outputSize);
+  planTiles(outputSize, pass.outputToPhoto, oversizedPhoto).forEach(tile => {
+    const pixels = renderTile(pass, tile);
+    const {x, y} = tile.outputArea;
+    if (!pixels) {
+      throw new Error(`The GPU did not render the tile at (${x}, ${y})`);
+    }
+    copyPixels(pixels, output, {x, y});
+  });
+  return output;
 }
 
 /** Returns the corrected photo as opaque sRGB pixels. */
@@ -183,21 +208,13 @@ export function renderPixels(
     outputSize,
   );
   const sampleGrid = getSampleGrid(storedCorrection, photoSize, outputSize);
-  const output = createRgbaImage(outputSize);
-  disposeAfter(
-    createCorrectionEffect({sampleGrid, isColorManaged: true}),
-    effect => {
-      const pass = {
-        image,
-        outputToPhoto,
-        adjustments: correction,
-        sampleGrid,
-        effect,
-      };
-      planTiles(outputSize, outputToPhoto, photoSize).forEach(tile =>
-        copyPixels(renderTile(pass, tile), output, tile.outputArea),
-      );
-    },
-  );
-  return output;
+  const effect = createCorrectionEffect({sampleGrid, isColorManaged: true});
+  const pass = {
+    image,
+    outputToPhoto,
+    adjustments: correction,
+    sampleGrid,
+    effect,
+  };
+  return disposeAfter(effect, () => renderTiles(pass, photoSize, outputSize));
 }

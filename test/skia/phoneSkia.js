@@ -15,6 +15,9 @@ const {
 const {
   JsiSkSurface,
 } = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface');
+const {
+  JsiSkRuntimeEffect,
+} = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkRuntimeEffect');
 const {disableColorManagement} = require('./disableColorManagement');
 const {encodeWithoutProfile} = require('./encodeWithoutProfile');
 
@@ -97,15 +100,30 @@ Skia.Image.MakeImage = (imageInfo, data, bytesPerRow) => {
 Skia.Data.fromBytes = bytes =>
   new JsiSkData(CanvasKit, new Uint8Array(bytes.buffer));
 
-// A GPU draws nothing for a shader whose image does not fit in a texture.
+// A GPU draws nothing for a shader that uses an image too large for a texture.
+function createFailedShader() {
+  return Object.assign(Skia.Shader.MakeColor(Skia.Color('transparent')), {
+    hasFailed: true,
+  });
+}
 for (const methodName of ['makeShaderCubic', 'makeShaderOptions']) {
   const makeShader = JsiSkImage.prototype[methodName];
   JsiSkImage.prototype[methodName] = function (...shaderArguments) {
     return Math.max(this.width(), this.height()) > MAX_TEXTURE_EDGE_PX
-      ? Skia.Shader.MakeColor(Skia.Color('transparent'))
+      ? createFailedShader()
       : makeShader.apply(this, shaderArguments);
   };
 }
+const {makeShaderWithChildren} = JsiSkRuntimeEffect.prototype;
+JsiSkRuntimeEffect.prototype.makeShaderWithChildren = function (
+  uniforms,
+  children,
+  localMatrix,
+) {
+  return children?.some(child => child.hasFailed)
+    ? createFailedShader()
+    : makeShaderWithChildren.call(this, uniforms, children, localMatrix);
+};
 
 global.SkiaApi = Skia;
 
