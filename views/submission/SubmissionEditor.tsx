@@ -15,6 +15,7 @@ import {useStoreSelector} from '../../store/hooks';
 import {selectAllSettings} from '../../store/settings';
 import {EntryRow} from './EntryRow';
 import {messages} from './messages';
+import {PreviewStrip} from './PreviewStrip';
 import {RuleFields} from './RuleFields';
 import {RulesForm} from './RulesForm';
 import {ShareButton} from './ShareButton';
@@ -56,6 +57,7 @@ export function SubmissionEditor({
         })}
         description={formatMessage(messages.description)}
       />
+      <PreviewStrip entries={entries} padding={submissionSettings.padding} />
       <RuleFields firstFileName={entries[0].fileName} />
       {undersizedCount > 0 && (
         <Banner

@@ -18,6 +18,8 @@ export async function showExport(session: ScreenshotSession): Promise<void> {
   await session.pressControl(/^For a submission/);
   await session.waitForText('File names');
   await session.saveScreenshot('submission', 'rules');
+  await session.pressControl('Black');
+  await session.saveScreenshot('submission', 'padded');
   await session.pressControl(/^Anonymous/);
   await session.screen.getByText('03.jpg').scrollIntoViewIfNeeded();
   await session.saveScreenshot('submission', 'order');
