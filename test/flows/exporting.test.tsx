@@ -130,7 +130,7 @@ describe('Submission', () => {
     await pressControl('Add to file names: Title');
     await pressControl('Reorder Marsh');
     await pressControl('Move up');
-    await pressControl('Share 2 images and list');
+    await pressControl('Share files');
 
     const names = (await waitForSharedFiles()).map(({name}) => name);
     expect(names).toEqual([
@@ -155,7 +155,7 @@ describe('Submission', () => {
     await openSubmission('Iris');
 
     await fillField('Long edge (px)', '20');
-    await pressControl('Share 1 image and list');
+    await pressControl('Share files');
 
     expect(
       await findText('Enter a whole number from 100 to 8192.'),
@@ -177,7 +177,7 @@ describe('Submission', () => {
     await openSubmission('Marsh');
 
     await fillField('Size limit (MB)', '0.01');
-    await pressControl('Share 1 image and list');
+    await pressControl('Share files');
 
     expect(
       await findText(/^“Marsh” needs at least 0\.0\d MB/),

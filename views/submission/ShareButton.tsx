@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {useToasts} from '../../components/toasts/useToasts';
 import {messages} from './messages';
 
-export function ShareButton({imageCount}: {imageCount: number}): ReactElement {
+export function ShareButton(): ReactElement {
   const {formatMessage} = useIntl();
   const {isValid, submitForm} = useFormikContext();
   const {showToast} = useToasts();
@@ -21,7 +21,7 @@ export function ShareButton({imageCount}: {imageCount: number}): ReactElement {
   return (
     <Button
       icon="share"
-      label={formatMessage(messages.share, {count: imageCount})}
+      label={formatMessage(messages.share)}
       onPress={submitRules}
     />
   );

@@ -81,9 +81,7 @@ export function SubmissionEditor({
 
   return (
     <RulesForm onSubmit={shareSubmission}>
-      <Screen
-        layout="list"
-        footer={<ShareButton imageCount={entries.length} />}>
+      <Screen layout="list" footer={<ShareButton />}>
         <ReorderableList
           items={entries}
           getKey={getWorkId}

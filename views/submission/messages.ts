@@ -70,8 +70,7 @@ export const messages = {
   },
   share: {
     id: 'submission.share',
-    defaultMessage:
-      'Share {count, plural, one {# image} other {# images}} and list',
+    defaultMessage: 'Share files',
   },
 } satisfies MessageTable;
 

@@ -25,12 +25,12 @@ export async function showExport(session: ScreenshotSession): Promise<void> {
   await session.saveScreenshot('submission', 'order');
   await session.fillField('Long edge (px)', '20');
   await session.fillField('File names', '{surname}');
-  await session.pressControl(/^Share 3 images/);
+  await session.pressControl('Share files');
   await session.saveScreenshot('submission', 'invalid-rules');
   await session.fillField('Long edge (px)', '1920');
   await session.fillField('File names', '{number} {title}');
   await session.fillField('Size limit (MB)', '0.01');
-  await session.pressControl(/^Share 3 images/);
+  await session.pressControl('Share files');
   await session.waitForText(/needs at least/);
   await session.saveScreenshot('submission', 'size-cap-exceeded');
 }
