@@ -1,1 +1,5 @@
-export interface WorksServices {}
+import type {DatePicker} from '../DatePicker';
+
+export interface WorksServices {
+  datePicker: DatePicker;
+}

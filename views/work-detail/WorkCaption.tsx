@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatDimensions} from '../../catalog/captions';
 import type {Work} from '../../catalog/types';
 import {StatusChip} from '../../components/StatusChip';
+import {SyncMarker} from '../../components/sync/SyncMarker';
 import {Text} from '../../components/Text';
 import {spacing} from '../../helpers/theme';
 
@@ -17,6 +18,7 @@ export function WorkCaption({work}: {work: Work}): ReactElement {
             {work.artist}
           </Text>
         )}
+        <SyncMarker syncState={work.syncState} hasLabel />
         <StatusChip status={work.status} />
       </View>
       <Text role="heading" variant="workYearLarge" selectable>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Screen, useBottomPadding} from '../../components/Screen';
+import {ConflictBanner} from '../../components/sync/ConflictBanner';
 import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
 import {MAX_CONTENT_WIDTH_PT, spacing} from '../../helpers/theme';
 import type {RouteParams} from '../../navigation/routes';
@@ -39,6 +40,7 @@ export function WorkDetail({workId}: RouteParams['WorkDetail']): ReactElement {
       <ScrollView contentContainerStyle={{paddingBottom}}>
         <MainImage details={details} />
         <View style={styles.column}>
+          <ConflictBanner workId={workId} />
           <WorkCaption work={details.work} />
           <WorkActions details={details} />
           <StageTimeline details={details} />

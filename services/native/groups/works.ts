@@ -1,3 +1,4 @@
 import type {WorksServices} from '../../groups/works';
+import {createDatePicker} from '../createDatePicker';
 
-export const worksServices: WorksServices = {};
+export const worksServices: WorksServices = {datePicker: createDatePicker()};

@@ -1,3 +1,3 @@
 export function createWorksTestServices(_core) {
-  return {};
+  return {datePicker: {kind: 'dialog', pickDate: jest.fn(async () => {})}};
 }

@@ -1,0 +1,121 @@
+import {useState, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {formatDay, getStageName} from '../../components/stages/describeStage';
+import {EmptyState} from '../../components/states/EmptyState';
+import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
+import {useLayoutSize} from '../../helpers/useLayoutSize';
+import type {RouteParams} from '../../navigation/routes';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useFindWorkDetailsQuery} from '../../store/works';
+import {messages} from './messages';
+import {PhotoActions} from './PhotoActions';
+import {PhotoCaption} from './PhotoCaption';
+import {PhotoMenuButton} from './PhotoMenuButton';
+import {PhotoPager} from './PhotoPager';
+
+export function PhotoViewer({
+  workId,
+  group,
+  stageId,
+}: RouteParams['PhotoViewer']): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const {closeScreen} = useNavigation();
+  const {data: details, isError, refetch} = useFindWorkDetailsQuery(workId);
+  // An ID, because a new date can move the photo to another index.
+  const [photoId, setPhotoId] = useState(stageId);
+  const [pagerSize, handlePagerLayout] = useLayoutSize();
+
+  if (!details) {
+    return (
+      <WorkPlaceholder
+        isError={isError}
+        isPurged={details === null}
+        skeletonHeights={[420]}
+        onRetry={refetch}
+      />
+    );
+  }
+  const photos = details[group];
+  const count = photos.length;
+  if (count === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          title={formatMessage(messages.emptyTitle)}
+          description={formatMessage(messages.emptyDescription)}
+        />
+      </Screen>
+    );
+  }
+
+  const photo = photos.find(({id}) => id === photoId) ?? photos[0];
+  const index = photos.indexOf(photo);
+  const name = getStageName(intl, details, photo);
+
+  function showPhoto(nextIndex: number): void {
+    setPhotoId(photos[nextIndex].id);
+  }
+
+  function leaveDeletedPhoto(): void {
+    if (count === 1) {
+      closeScreen();
+    } else {
+      showPhoto(index === 0 ? 1 : index - 1);
+    }
+  }
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <Header
+          title={
+            count > 1
+              ? formatMessage(messages.position, {number: index + 1, count})
+              : details.work.title
+          }
+          trailing={
+            <PhotoMenuButton
+              photo={photo}
+              name={name}
+              canDelete={group === 'additionalPhotos' || count > 1}
+              onDeleted={leaveDeletedPhoto}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          <PhotoCaption
+            name={name}
+            date={formatDay(intl, photo.capturedAt)}
+            index={index}
+            count={count}
+            onIndexChange={showPhoto}
+          />
+          <PhotoActions details={details} photo={photo} name={name} />
+        </>
+      }>
+      <View onLayout={handlePagerLayout} style={styles.pager} testID="pager">
+        {pagerSize && (
+          <PhotoPager
+            photos={photos}
+            index={index}
+            size={pagerSize}
+            accessibilityLabel={formatMessage(messages.imageLabel, {
+              title: details.work.title,
+              name,
+            })}
+            onIndexChange={showPhoto}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({pager: {flex: 1}});
