@@ -18,7 +18,7 @@ export interface DimensionChange {
 const CONVERTED_SIGNIFICANT_DIGITS = 4;
 
 /** A work has one unit, so a stored length that was not entered again is converted to the entered unit. */
-function mergeDimensions(
+export function mergeDimensions(
   stored: Dimensions,
   entered: Partial<Dimensions>,
 ): Dimensions {

@@ -1,11 +1,8 @@
 import type {ImageVersion} from '../../catalog/types';
+import {scaleToFit} from '../../imaging/geometry/scaleToFit';
 import type {Size} from '../../imaging/types';
 
-/** Returns the largest size with the proportions of `version` that fits in `bounds`. */
-export function fitImageSize(
-  {widthPx, heightPx}: ImageVersion,
-  bounds: Size,
-): Size {
-  const scale = Math.min(bounds.width / widthPx, bounds.height / heightPx);
-  return {width: widthPx * scale, height: heightPx * scale};
+/** Returns the size at which `ArtworkImage` draws `version` within `bounds`. */
+export function fitImageSize(version: ImageVersion, bounds: Size): Size {
+  return scaleToFit({width: version.widthPx, height: version.heightPx}, bounds);
 }

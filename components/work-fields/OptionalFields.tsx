@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {FieldRow, getColumnStyle} from '../forms/FieldRow';
@@ -29,11 +29,17 @@ export function OptionalFields(): ReactElement {
   const hasValue = OPTIONAL_NAMES.some(name => values[name] !== '');
   const hasError =
     'currency' in errors || OPTIONAL_NAMES.some(name => name in errors);
-  const [isOpened, setIsOpened] = useState(hasValue);
+  const [isExpanded, setIsExpanded] = useState(hasValue);
   const [lastFocusedName, setLastFocusedName] = useState<
     'currency' | 'location'
   >();
-  const isExpanded = isOpened || hasError;
+
+  // A preset can fill the fields while they are collapsed.
+  useEffect(() => {
+    if (hasValue) {
+      setIsExpanded(true);
+    }
+  }, [hasValue]);
 
   return (
     <>
@@ -42,7 +48,7 @@ export function OptionalFields(): ReactElement {
         <Touchable
           aria-label={formatMessage(messages.moreDetails)}
           aria-expanded={isExpanded}
-          onPress={() => setIsOpened(!isExpanded || hasError)}>
+          onPress={() => setIsExpanded(!isExpanded || hasError)}>
           <RowContent
             title={formatMessage(messages.moreDetails)}
             description={formatMessage(messages.moreDetailsDescription)}

@@ -1,7 +1,11 @@
 import {formatLength} from '../../catalog/captions';
-import type {WorkFields, WorkStatus} from '../../catalog/types';
-import {LENGTH_NAMES} from '../../catalog/works/dimensionChanges';
+import type {PresetFields, WorkFields, WorkStatus} from '../../catalog/types';
+import {
+  LENGTH_NAMES,
+  mergeDimensions,
+} from '../../catalog/works/dimensionChanges';
 import {getChangedFields} from '../../catalog/works/editWorks';
+import {normalizeTags} from '../../catalog/works/tags';
 import {EMPTY_WORK_FIELDS} from '../../catalog/works/workFieldsSchema';
 
 type NullableFieldName =
@@ -64,5 +68,31 @@ export function getFilledFields(
     ...(LENGTH_NAMES.some(name => name in filledFields) && {unit}),
     ...('price' in filledFields && {currency}),
     ...(values.status !== null && {status}),
+  };
+}
+
+/** Replaces the fields that `preset` sets, and adds its tags. */
+export function applyPreset(
+  values: WorkFormValues,
+  preset: PresetFields,
+): WorkFormValues {
+  // A typed length that stays must keep its unit, so the preset's lengths are converted to it.
+  const keepsTypedLength = LENGTH_NAMES.some(
+    name => values[name].trim() !== '' && !(name in preset),
+  );
+  const unit = keepsTypedLength ? values.unit : (preset.unit ?? values.unit);
+  const presetFields = {...EMPTY_WORK_FIELDS, ...preset};
+  const presetValues = getFormValues({
+    ...presetFields,
+    ...mergeDimensions(presetFields, {unit}),
+  });
+  const replacedEntries = Object.entries(presetValues).filter(
+    ([name]) => name in preset,
+  );
+  return {
+    ...values,
+    ...Object.fromEntries(replacedEntries),
+    unit,
+    tags: normalizeTags([...values.tags, ...presetValues.tags]),
   };
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
+import {PresetField} from '../../components/work-fields/PresetField';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {spacing} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
@@ -42,6 +43,7 @@ export function WorksSummary({
         <Text variant="title">
           {formatMessage(commonMessages.workCount, {count: workIds.length})}
         </Text>
+        <PresetField />
       </View>
       <Text variant="caption" color="textSecondary">
         {formatMessage(

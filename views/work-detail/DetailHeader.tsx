@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import type {WorkDetails} from '../../catalog/works/workDetails';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
+import {useSaveAsPreset} from '../../components/presets/useSaveAsPreset';
 import type {DialogOption} from '../../components/sheets/OptionsDialog';
 import {useDialogs} from '../../components/sheets/useDialogs';
 import {TextButton} from '../../components/TextButton';
@@ -21,6 +22,7 @@ export function DetailHeader({
   const {formatMessage} = useIntl();
   const {openScreen, closeScreen} = useNavigation();
   const {chooseOption} = useDialogs();
+  const saveAsPreset = useSaveAsPreset();
   const deleteWorks = useDeleteWorks();
 
   async function deleteWork(): Promise<void> {
@@ -35,6 +37,11 @@ export function DetailHeader({
       icon: 'compare',
       label: formatMessage(messages.compareStages),
     };
+    const presetOption: MenuOption = {
+      value: () => saveAsPreset(work),
+      icon: 'tag',
+      label: formatMessage(messages.saveAsPreset),
+    };
     const deleteOption: MenuOption = {
       value: deleteWork,
       icon: 'trash',
@@ -43,7 +50,11 @@ export function DetailHeader({
     };
     const runAction = await chooseOption({
       title: work.title,
-      options: [...(stages.length > 1 ? [compareOption] : []), deleteOption],
+      options: [
+        ...(stages.length > 1 ? [compareOption] : []),
+        presetOption,
+        deleteOption,
+      ],
     });
     await runAction?.();
   }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {WorkDocuments} from '../../components/documents/WorkDocuments';
 import {Screen, useBottomPadding} from '../../components/Screen';
 import {ConflictBanner} from '../../components/sync/ConflictBanner';
 import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
@@ -46,6 +47,7 @@ export function WorkDetail({workId}: RouteParams['WorkDetail']): ReactElement {
           <StageTimeline details={details} />
           <WorkFacts details={details} />
           <AdditionalPhotos details={details} />
+          <WorkDocuments workId={workId} />
         </View>
       </ScrollView>
     </Screen>

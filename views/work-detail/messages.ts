@@ -27,7 +27,7 @@ export const messages = {
   },
   additionalPhotosEmpty: {
     id: 'workDetail.additionalPhotosEmpty',
-    defaultMessage: 'Keep the back, the signature or a detail with this work.',
+    defaultMessage: 'Add the back, the signature or a detail.',
   },
   addPhoto: {id: 'workDetail.addPhoto', defaultMessage: 'Add photo'},
   photoKindTitle: {
@@ -35,6 +35,10 @@ export const messages = {
     defaultMessage: 'What does the photo show?',
   },
   added: {id: 'workDetail.added', defaultMessage: 'Added'},
+  saveAsPreset: {
+    id: 'workDetail.saveAsPreset',
+    defaultMessage: 'Save as preset',
+  },
   deleteWork: {id: 'workDetail.deleteWork', defaultMessage: 'Delete work'},
   trashedTitle: {
     id: 'workDetail.trashedTitle',

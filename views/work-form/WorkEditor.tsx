@@ -20,6 +20,7 @@ import {
 } from '../../components/work-fields/messages';
 import {NotesField} from '../../components/work-fields/NotesField';
 import {OptionalFields} from '../../components/work-fields/OptionalFields';
+import {PresetField} from '../../components/work-fields/PresetField';
 import {StatusField} from '../../components/work-fields/StatusField';
 import {TagsField} from '../../components/work-fields/TagsField';
 import {useSaveWorks} from '../../components/work-fields/useSaveWorks';
@@ -120,6 +121,7 @@ export function WorkEditor({
         }>
         <View style={styles.topRow}>
           <ArtworkImage image={currentVersion} bounds={THUMBNAIL_BOUNDS} />
+          <PresetField />
         </View>
         <TextRow
           name="title"

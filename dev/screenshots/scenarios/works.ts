@@ -1,5 +1,10 @@
 import type {ScreenshotSession} from '../ScreenshotSession';
 
+const PICTURE_PATHS = [
+  'components/pictures/blue-fern.jpg',
+  'components/pictures/lemons.jpg',
+];
+
 async function openSampleWork(
   session: ScreenshotSession,
   title = 'Harbor at Dusk',
@@ -41,7 +46,7 @@ export async function showWorkForm(session: ScreenshotSession): Promise<void> {
   await session.saveScreenshot('work-form', 'content');
   await session.fillField('Medium', 'oil');
   await session.saveScreenshot('work-form', 'suggestions');
-  await session.pressControl('Use Oil on linen');
+  await session.pressControl('Use Oil on canvas');
   await session.fillField('Year', '3025');
   await session.fillField('Height', 'sixty');
   await scrollToText(session, 'Inscriptions');
@@ -85,6 +90,47 @@ export async function showLongestWorkValues(
   await session.saveScreenshot('work-detail', 'longest-caption');
   await scrollToText(session, 'Notes');
   await session.saveScreenshot('work-detail', 'longest-facts');
+}
+
+export async function showNewWork(session: ScreenshotSession): Promise<void> {
+  await session.openEmptyLibrary();
+  await session.pickFiles('Import', [PICTURE_PATHS[0]]);
+  await session.waitForText('Correct');
+  await session.pressControl('Save');
+  await session.waitForText('Inventory number');
+  await session.saveScreenshot('work-form', 'new-work');
+  await scrollToText(session, 'More details');
+  await session.saveScreenshot('work-form', 'collapsed');
+  await session.pressControl('Save');
+  await session.waitForText('Stages');
+  await session.saveScreenshot('work-detail', 'untitled');
+  await session.pressControl('Add photo');
+  await session.pressControl('Back');
+  await session.pickFiles('Import', [PICTURE_PATHS[1]]);
+  await session.pressControl('Save');
+  await session.getControl(/^Back,/).scrollIntoViewIfNeeded();
+  await session.saveScreenshot('work-detail', 'additional-photo');
+  await session.pressControl(/^Back,/);
+  await session.saveScreenshot('photo-viewer', 'additional-photo');
+  await session.pressControl('Close');
+  await session.pressControl('Edit');
+  await session.fillField('Height', '10');
+  await session.fillField('Width', '40');
+  await session.controls.getByLabel('Free storage').selectOption('none');
+  await session.pressControl('Save');
+  await session.pressControl(/^Apply the dimensions/);
+  await session.waitForText('storage is full');
+  await session.saveScreenshot('work-form', 'storage-full');
+}
+
+export async function showNewWorks(session: ScreenshotSession): Promise<void> {
+  await session.openEmptyLibrary();
+  await session.pickFiles('Import', PICTURE_PATHS);
+  await session.pressControl('Save');
+  await session.waitForText('2 of 2');
+  await session.pressControl('Save');
+  await session.waitForText('Inventory numbers');
+  await session.saveScreenshot('shared-fields', 'new-works');
 }
 
 export async function showSharedFields(
