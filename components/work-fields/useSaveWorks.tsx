@@ -6,7 +6,9 @@ import {
 } from '../../catalog/works/dimensionChanges';
 import type {WorksEdit} from '../../catalog/works/editWorks';
 import {reportProgress, TaskCancelledError} from '../../services/task';
+import {useStoreDispatch} from '../../store/hooks';
 import {useApplyDimensionsMutation} from '../../store/imageVersions';
+import {updateSettings} from '../../store/settings';
 import {
   useEditWorksMutation,
   usePlanDimensionChangesMutation,
@@ -24,6 +26,7 @@ import {MismatchDialog, type MismatchChoice} from './MismatchDialog';
  */
 export function useSaveWorks(): (edit: WorksEdit) => Promise<boolean> {
   const {formatMessage} = useIntl();
+  const dispatch = useStoreDispatch();
   const showSheet = useShowSheet();
   const runWithProgress = useRunWithProgress();
   const {showError} = useToasts();
@@ -73,6 +76,9 @@ export function useSaveWorks(): (edit: WorksEdit) => Promise<boolean> {
         changes.map(({workId, dimensions}) => [workId, dimensions]),
       ),
     }).unwrap();
+    if (edit.fields?.currency) {
+      dispatch(updateSettings({lastCurrency: edit.fields.currency}));
+    }
 
     const changesToRender = changes.filter(({fit}) =>
       choice === 'apply' ? fit !== 'exact' : fit === 'close',

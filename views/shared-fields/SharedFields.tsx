@@ -34,7 +34,8 @@ export function SharedFields({
   const {formatMessage} = useIntl();
   const {closeScreen} = useNavigation();
   const {showToast, showError} = useToasts();
-  const {defaultArtist, defaultUnit} = useStoreSelector(selectAllSettings);
+  const {defaultArtist, defaultUnit, lastCurrency} =
+    useStoreSelector(selectAllSettings);
   const {validateValues, parseValues} = useWorkFormSchema();
   const saveWorks = useSaveWorks();
 
@@ -65,6 +66,7 @@ export function SharedFields({
       initialValues={getPartialFormValues({
         artist: isNew ? defaultArtist : '',
         unit: defaultUnit,
+        currency: lastCurrency,
       })}
       validate={validateValues}
       onSubmit={saveForm}>

@@ -32,6 +32,8 @@ import {
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {spacing} from '../../helpers/theme';
 import {useNavigation} from '../../navigation/useNavigation';
+import {useStoreSelector} from '../../store/hooks';
+import {selectAllSettings} from '../../store/settings';
 import {getWorkEdit} from './getWorkEdit';
 import {InventoryNumberField} from './InventoryNumberField';
 import {messages} from './messages';
@@ -52,6 +54,7 @@ export function WorkEditor({
   const {formatMessage} = useIntl();
   const {closeScreen, replaceScreen} = useNavigation();
   const {showError} = useToasts();
+  const {lastCurrency} = useStoreSelector(selectAllSettings);
   const {validateValues, parseValues} = useWorkFormSchema();
   const saveWorks = useSaveWorks();
   const [clash, setClash] = useState<InventoryNumberClash | null>(null);
@@ -65,6 +68,7 @@ export function WorkEditor({
   const initialValues: WorkFormValues = {
     ...getFormValues(initialContent.fields),
     inventoryNumber: work.inventoryNumber ?? (isNew ? suggestedNumber : ''),
+    currency: work.price === null ? lastCurrency : work.currency,
     collectionIds: initialContent.collectionIds,
   };
 
