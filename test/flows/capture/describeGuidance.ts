@@ -1,0 +1,91 @@
+import {AccessibilityInfo} from 'react-native';
+import {hasText, openCamera, touchViewfinder} from '../../app/camera';
+import {findField, pressBackButton, pressControl} from '../../app/interactions';
+
+export function describeGuidance() {
+  describe('guidance', () => {
+    it('acceptance check 4: shows the glare tip, and hides it for 60 s when dismissed', async () => {
+      const phone = await openCamera({scene: {glare: 0.5}});
+      await phone.holdFor(500);
+      expect(hasText('Reduce reflections')).toBe(true);
+
+      await pressControl('Dismiss tip');
+
+      await phone.holdFor(59_999, 20_000);
+      expect(hasText('Reduce reflections')).toBe(false);
+      await phone.holdFor(1);
+      expect(hasText('Reduce reflections')).toBe(true);
+    });
+
+    it.each([
+      [{artworkPath: null}, /^Move closer.*four edges/],
+      [{artworkPath: 'red-field.jpg', distance: 2.7}, /zoom to 2×/],
+      [{shake: 0.4}, /^Hold still/],
+      [{light: 0.25}, /^Add more light/],
+    ])('in the scene %j announces the tip %s', async (scene, expectedTip) => {
+      const phone = await openCamera({scene});
+
+      await phone.holdFor(500);
+
+      expect(
+        AccessibilityInfo.announceForAccessibility,
+      ).toHaveBeenLastCalledWith(expect.stringMatching(expectedTip));
+    });
+
+    it('says to step back when the work outgrows the frame', async () => {
+      const phone = await openCamera({scene: {distance: 1.1}});
+      await phone.holdFor(0);
+
+      await phone.updateScene({distance: 0.8});
+      await phone.holdFor(500);
+
+      expect(hasText('Step back')).toBe(true);
+    });
+
+    it('shows only the badge when tips are switched off', async () => {
+      const phone = await openCamera({scene: {glare: 0.5}});
+      await pressControl('Capture settings');
+      await pressControl('Tips');
+      await pressBackButton();
+
+      await phone.holdFor(500);
+
+      expect([hasText('Glare'), hasText('Reduce reflections')]).toEqual([
+        true,
+        false,
+      ]);
+    });
+
+    it('marks clipped highlights in the histogram', async () => {
+      const phone = await openCamera({
+        settings: {histogram: true},
+        scene: {glare: 1},
+      });
+
+      await phone.holdFor(0);
+
+      expect(
+        await findField('Histogram. Highlights clipped'),
+      ).toBeOnTheScreen();
+    });
+
+    it('takes the angle of an easel as level after a tap on the readout', async () => {
+      const phone = await openCamera({scene: {surface: 'easel'}});
+      await phone.holdFor(0);
+
+      await pressControl('Tilt: 15.0°');
+
+      expect(hasText('Easel · Level')).toBe(true);
+    });
+
+    it('locks focus on press and hold, until the next tap', async () => {
+      await openCamera();
+
+      await touchViewfinder('hold');
+      expect(hasText('AE/AF locked')).toBe(true);
+
+      await touchViewfinder('tap');
+      expect(hasText('AE/AF locked')).toBe(false);
+    });
+  });
+}
