@@ -1,6 +1,4 @@
-import {useIntl} from 'react-intl';
-import {useDialogs} from '../../components/sheets/useDialogs';
-import {commonMessages} from '../../i18n/commonMessages';
+import {useConfirmDiscard} from '../../components/forms/useConfirmDiscard';
 import type {Correction} from '../../imaging/types';
 import {useNavigation} from '../../navigation/useNavigation';
 
@@ -8,20 +6,8 @@ import {useNavigation} from '../../navigation/useNavigation';
 export function useCancelEditing(): (
   edits: Correction | null,
 ) => Promise<void> {
-  const {formatMessage} = useIntl();
-  const {confirmAction} = useDialogs();
   const {closeScreen} = useNavigation();
-
-  function confirmDiscard(): Promise<boolean> {
-    return confirmAction({
-      title: formatMessage(commonMessages.discardTitle),
-      description: formatMessage(commonMessages.discardDescription),
-      confirmLabel: formatMessage(commonMessages.discard),
-      cancelLabel: formatMessage(commonMessages.keepEditing),
-      isDestructive: true,
-    });
-  }
-
+  const confirmDiscard = useConfirmDiscard();
   return async edits => {
     if (!edits || (await confirmDiscard())) {
       await closeScreen();

@@ -1,0 +1,264 @@
+import {listPendingCaptures} from '../../catalog/captures/pendingCaptures';
+import {selectData} from '../../catalog/records/readRecords';
+import {
+  adjustControl,
+  dragHandle,
+  expectValue,
+  importFiles,
+  layOutView,
+  pickWhite,
+  raiseExposure,
+  resumeCaptures,
+} from '../app/correctInteractions';
+import {
+  findControl,
+  findText,
+  getVisibleScreen,
+  pressBackButton,
+  pressControl,
+  waitForTextRemoval,
+} from '../app/interactions';
+import {createTestPhone, launchApp} from '../app/launchApp';
+import {addWork, createPlainImage} from '../createTestCatalog';
+import {createArtworkPhoto, drawImage} from '../photos/createPhoto';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createTestPhone({defaultArtist: 'Ana Ruiz', defaultUnit: 'in'});
+});
+
+function listRecords(type) {
+  return selectData(phone.catalog.database, type);
+}
+
+async function listPendingExposures() {
+  const captures = await listPendingCaptures(phone.catalog);
+  return captures.map(({correction}) => correction.exposure);
+}
+
+describe('import', () => {
+  it('acceptance check 5: two imported and corrected photos become two untitled works', async () => {
+    await importFiles(phone, {
+      'first.jpg': await createArtworkPhoto(),
+      'second.jpg': undefined,
+    });
+
+    await raiseExposure();
+    await pressControl('Save');
+    await findText(/2 of 2/);
+    await pressControl('Rotate');
+    await pressControl('Save');
+    await findText('Shared details');
+    await pressControl('Save');
+
+    await findText('2 works');
+    expect(getVisibleScreen().getAllByText(/^Untitled /)).toHaveLength(2);
+  });
+
+  it('names a damaged file and continues with the others', async () => {
+    const bytes = await createArtworkPhoto();
+
+    await importFiles(phone, {
+      'cut.jpg': bytes.slice(0, -200),
+      'whole.jpg': bytes,
+    });
+
+    expect(await findText('cut.jpg')).toBeOnTheScreen();
+    expect(await findText(/damaged/)).toBeOnTheScreen();
+    expect(await findControl('Continue with 1 photo')).toBeEnabled();
+  });
+
+  it('links to the settings when photo access is denied', async () => {
+    const {permissions, photoPicker} = phone.services;
+    permissions.openSettings = jest.fn(async () => {});
+    photoPicker.pickPhotos.mockResolvedValue({status: 'denied'});
+    await launchApp(phone);
+
+    await pressControl('Import');
+    await pressControl('Open settings');
+
+    expect(permissions.openSettings).toHaveBeenCalled();
+  });
+
+  it('reports a picker failure', async () => {
+    phone.services.photoPicker.pickPhotos.mockRejectedValue(new Error());
+    await launchApp(phone);
+
+    await pressControl('Import');
+
+    expect(await findText(/^Your photos didn’t open/)).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  it('undoes both corners of a dragged edge in one step', async () => {
+    await resumeCaptures(phone, 1);
+    await dragHandle({x: 200, y: 50}, {x: 0, y: 60});
+    await expectValue('Top left corner', /20% from the top/);
+    await expectValue('Top right corner', /20% from the top/);
+
+    await pressControl('Undo');
+
+    await expectValue('Top left corner', / 0% from the top/);
+    await expectValue('Top right corner', / 0% from the top/);
+  });
+
+  it('disables Save and shows a hint for a non-convex quad', async () => {
+    await resumeCaptures(phone, 1);
+
+    await dragHandle({x: 48, y: 50}, {x: 300, y: 250});
+
+    expect(await findText(/bends inward/)).toBeOnTheScreen();
+    expect(await findControl('Save')).toBeDisabled();
+  });
+
+  it('moves a corner of a rotated photo with a screen reader', async () => {
+    await resumeCaptures(phone, 1, {rotationDegrees: 90});
+    await layOutView('corner-editor');
+
+    await adjustControl('Top left corner', 'moveRight');
+
+    await expectValue('Top left corner', '1% from the left, 0% from the top');
+  });
+
+  it.each([
+    ['a warm gray', [200, 180, 150], /^4,\d{3} K$/],
+    ['black', [10, 10, 10], '6,500 K'],
+  ])(
+    'shows the temperature after picking %s',
+    async (_name, color, expected) => {
+      const image = drawImage({width: 40, height: 30}, () => color);
+      await resumeCaptures(phone, 1, {bytes: await image.png().toBuffer()});
+
+      await pickWhite();
+
+      await expectValue('Temperature', expected);
+    },
+  );
+
+  it('says when the output limit reduces the photo', async () => {
+    const image = createPlainImage().resize(9000, 9);
+
+    await resumeCaptures(phone, 1, {bytes: await image.png().toBuffer()});
+
+    expect(await findText(/reduced to 8,192 × 8 px/)).toBeOnTheScreen();
+  });
+});
+
+describe('saving and leaving', () => {
+  it('opens the form for a new work with the default artist and unit', async () => {
+    await resumeCaptures(phone, 1);
+
+    await pressControl('Save');
+
+    await findText('Details');
+    expect(await listRecords('work')).toMatchObject([
+      {artist: 'Ana Ruiz', unit: 'in'},
+    ]);
+  });
+
+  it('keeps the edits when saving fails', async () => {
+    await resumeCaptures(phone, 1);
+    await raiseExposure();
+    phone.services.files.freeBytes = 0;
+
+    await pressControl('Save');
+
+    await findText(/storage is full/);
+    await expectValue('Exposure', '+0.10 EV');
+  });
+
+  it('keeps the photo and its edits through Back and a restart', async () => {
+    await resumeCaptures(phone, 1);
+    await raiseExposure();
+
+    await pressBackButton();
+    await pressControl('Keep for later');
+    await findText('1 unsaved photo');
+    await launchApp(phone);
+    await pressControl('Resume');
+    await pressControl('Light');
+
+    await expectValue('Exposure', '+0.10 EV');
+  });
+
+  it('discards a photo only after a confirmation', async () => {
+    await resumeCaptures(phone, 1);
+    await findText(/^Check the corners/);
+
+    await pressControl('Cancel');
+    await pressControl('Discard photo');
+    expect(await listPendingCaptures(phone.catalog)).toHaveLength(1);
+    await pressControl('Discard');
+
+    await findText('No works yet');
+    expect(await listPendingCaptures(phone.catalog)).toHaveLength(0);
+  });
+
+  it('adds a version and returns to the work after a re-correction', async () => {
+    await addWork(phone.catalog, {title: 'Iris'});
+    await launchApp(phone);
+    await pressControl(/^Iris/);
+    await pressControl('Re-correct');
+
+    await raiseExposure();
+    await pressControl('Save');
+
+    await findControl('Re-correct');
+    expect(await listRecords('imageVersion')).toContainEqual(
+      expect.objectContaining({exposure: 0.1}),
+    );
+  });
+});
+
+describe('review grid', () => {
+  it('applies one photo’s light and color to all', async () => {
+    await resumeCaptures(phone, 2);
+    await pressControl(/^Photo 2/);
+    await raiseExposure();
+    await pressControl('Done');
+
+    await pressControl('Options for photo 2');
+    await pressControl('Apply light and color to all');
+
+    await findText(/applied to all/);
+    expect(await listPendingExposures()).toEqual([0.1, 0.1]);
+  });
+
+  it('removes one photo and keeps the others', async () => {
+    await resumeCaptures(phone, 2);
+
+    await pressControl('Options for photo 1');
+    await pressControl('Remove photo');
+    await pressControl('Discard');
+
+    await findText('1 photo, 1 to check');
+    expect(await listPendingCaptures(phone.catalog)).toMatchObject([
+      {batchIndex: 1},
+    ]);
+  });
+
+  it('numbers the works that Correct and the grid saved in one form', async () => {
+    await importFiles(phone, {
+      '1.jpg': undefined,
+      '2.jpg': undefined,
+      '3.jpg': undefined,
+    });
+    await pressControl('Save');
+    await findText(/2 of 3/);
+
+    await pressControl('Review all');
+    await pressControl('Save all');
+    await findText('Shared details');
+    await pressControl('Save');
+
+    await waitForTextRemoval('Shared details');
+    const works = await listRecords('work');
+    expect(works.map(work => work.inventoryNumber.slice(-1)).sort()).toEqual([
+      '1',
+      '2',
+      '3',
+    ]);
+  });
+});
