@@ -92,3 +92,15 @@ export function expectValue(label, text) {
     }),
   );
 }
+
+/** Delays all image processing until the returned function is called. */
+export function pauseWorker({services: {workerRuntime}}) {
+  const {runTask} = workerRuntime;
+  let resumeTasks;
+  const resumption = new Promise(resolve => (resumeTasks = resolve));
+  workerRuntime.runTask = (...task) => resumption.then(() => runTask(...task));
+  return () => {
+    workerRuntime.runTask = runTask;
+    resumeTasks();
+  };
+}
