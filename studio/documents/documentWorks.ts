@@ -69,6 +69,9 @@ export async function loadVersionJpeg(
     size.width < thumbnail.size.width
       ? (await ensureThumbnail(catalog, version)).thumbPath
       : (await ensureRenderedFiles(catalog, version)).correctedPath;
+  if (size.width === version.widthPx) {
+    return catalog.files.readBytes(path);
+  }
   const [jpeg] = await catalog.imageProcessor.renderCorrected(
     path,
     NO_CORRECTION,

@@ -17,6 +17,8 @@ const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /** Returns the usual paper in the region of `locale`, a BCP 47 tag such as `en-CA`. */
 export function getDefaultPaper(locale: string): PaperName {
-  const {region = ''} = new Intl.Locale(locale).maximize();
-  return LETTER_REGIONS.includes(region) ? 'letter' : 'a4';
+  const subtags = locale.split('-');
+  return subtags.some(subtag => LETTER_REGIONS.includes(subtag))
+    ? 'letter'
+    : 'a4';
 }

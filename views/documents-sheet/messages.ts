@@ -12,7 +12,7 @@ export const messages = {
   },
   labels: {
     id: 'documentsSheet.labels',
-    defaultMessage: 'Avery sheets that open a work when scanned',
+    defaultMessage: 'Scan one to open its work',
   },
   specSheet: {
     id: 'documentsSheet.specSheet',

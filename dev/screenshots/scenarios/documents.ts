@@ -130,3 +130,37 @@ export async function showScanner(session: ScreenshotSession): Promise<void> {
   await session.waitForText('This work is in the trash');
   await session.saveScreenshot('scan-label', 'trashed-work');
 }
+
+export async function showLongTitle(session: ScreenshotSession): Promise<void> {
+  await session.openSampleLibrary();
+  await startSubscription(session);
+  await session.pressControl(/^Harbor at Dusk/);
+  await session.pressControl('Edit');
+  await session.fillField('Title', 'Закат над гаванью 黄昏 🌅 '.repeat(8));
+  await session.fillField('Artist', '');
+  await session.pressControl('Save');
+
+  await session.pressControl('Documents');
+  await session.saveScreenshot('documents-sheet', 'subscribed');
+  await session.pressControl(/^QR labels/);
+  await session.pressControl('US Letter');
+  await session.pressControl(/^Avery 5160/);
+  await session.getControl('Use 5163').scrollIntoViewIfNeeded();
+  await session.saveScreenshot('label-options', 'dense-code');
+  await session.pressControl('More labels');
+  await session.saveScreenshot('label-options', 'copies');
+  await session.pressControl('Change works');
+  await session.saveScreenshot('work-chooser', 'long-title');
+  await session.pressControl('Cancel');
+  await session.pressControl('Close');
+
+  await session.pressControl('Documents');
+  await session.pressControl(/^Certificate/);
+  await session.fillField('Artist’s name', '');
+  await session.pressControl('Issue certificate');
+  await session.saveScreenshot('certificate-options', 'missing-artist');
+  await session.fillField('Artist’s name', 'فنان');
+  await session.pressControl('Issue certificate');
+  await waitForViewer(session);
+  await session.saveScreenshot('document-viewer', 'long-title');
+}
