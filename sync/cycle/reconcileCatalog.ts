@@ -1,9 +1,8 @@
+import {renameDuplicateCollections} from '../../catalog/collections/renameDuplicateCollections';
 import type {Transaction} from '../../catalog/database/runTransaction';
-import {MAX_NAME_LENGTH} from '../../catalog/nameSchemas';
-import {getUniquenessKey} from '../../catalog/normalizeText';
 import {selectData} from '../../catalog/records/readRecords';
 import {RECORD_DEFINITIONS} from '../../catalog/records/recordTypes';
-import {putRecord, saveRecord} from '../../catalog/records/writeRecords';
+import {putRecord} from '../../catalog/records/writeRecords';
 import {CHILD_TYPES, purgeWorkChildren} from '../../catalog/trash/purge';
 import type {WorkData} from '../../catalog/types';
 import {toCanonicalJson} from '../protocol/records';
@@ -41,42 +40,6 @@ async function listPurgedWorksWithChildren(
     `SELECT id FROM works WHERE deleted IS NULL AND syncState = 'synced' AND (${childConditions.join(' OR ')})`,
   );
   return rows.map(row => row.id);
-}
-
-/** Every device computes the same name, so their renames do not conflict. */
-async function renameDuplicateCollections(
-  transaction: Transaction,
-): Promise<void> {
-  const collections = await selectData(
-    transaction,
-    'collection',
-    'purged = 0 ORDER BY id',
-  );
-  const nameKeys = collections.map(({name}) => getUniquenessKey(name));
-  for (const [index, collection] of collections.entries()) {
-    if (nameKeys.indexOf(nameKeys[index]) < index) {
-      const name = addFreeSuffix(collection.name, nameKeys);
-      nameKeys[index] = getUniquenessKey(name);
-      // The earliest possible `updatedAt` lets a user's concurrent rename or deletion win.
-      await saveRecord(
-        {...transaction, now: collection.createdAt},
-        'collection',
-        {...collection, name},
-      );
-    }
-  }
-}
-
-function addFreeSuffix(name: string, usedKeys: string[]): string {
-  for (let sequenceNumber = 2; ; sequenceNumber++) {
-    const suffix = ` ${sequenceNumber}`;
-    const stem = name
-      .slice(0, MAX_NAME_LENGTH - suffix.length)
-      .replace(/[\ud800-\udbff]$/, '');
-    if (!usedKeys.includes(getUniquenessKey(stem + suffix))) {
-      return stem + suffix;
-    }
-  }
 }
 
 async function reconcileConflict(
