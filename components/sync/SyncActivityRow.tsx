@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {ActivityIndicator} from 'react-native';
+import {useTheme} from '../../helpers/useTheme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useStoreSelector} from '../../store/hooks';
 import {useRetrySyncMutation} from '../../store/sync';
@@ -17,6 +19,7 @@ export function SyncActivityRow({
   remedy,
 }: SyncActivity): ReactElement {
   const {formatMessage} = useIntl();
+  const {colors} = useTheme();
   const {openScreen} = useNavigation();
   const {isRunning} = useStoreSelector(selectSyncStatus);
   const [retrySync] = useRetrySyncMutation();
@@ -26,7 +29,7 @@ export function SyncActivityRow({
       titleColor={remedy && 'warning'}
       description={description}
       trailing={
-        remedy && (
+        remedy ? (
           <TextButton
             label={formatMessage(messages[remedy])}
             align="right"
@@ -35,6 +38,9 @@ export function SyncActivityRow({
               remedy === 'retry' ? retrySync : () => openScreen('ReconnectSync')
             }
           />
+        ) : (
+          isRunning &&
+          !progress && <ActivityIndicator color={colors.textSecondary} />
         )
       }>
       {progress && (

@@ -39,7 +39,7 @@ export const problemMessages = {
   withPendingChanges: {
     id: 'syncProblem.withPendingChanges',
     defaultMessage:
-      '{problem} {count, plural, one {Your change is} other {Your changes are}} safe on this phone.',
+      '{problem} {count, plural, one {It’s} other {They’re}} safe on this phone.',
   },
   withRetryAdvice: {
     id: 'syncProblem.withRetryAdvice',

@@ -54,7 +54,7 @@ export const messages = {
   thisDevice: {id: 'recoveryKey.thisDevice', defaultMessage: 'This device'},
   lastSeen: {
     id: 'recoveryKey.lastSeen',
-    defaultMessage: 'Last synced {time, date, medium} at {time, time, short}',
+    defaultMessage: 'Seen {time, date, medium}, {time, time, short}',
   },
   remove: {id: 'recoveryKey.remove', defaultMessage: 'Remove'},
   removeDevice: {

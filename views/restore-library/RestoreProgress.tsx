@@ -14,6 +14,7 @@ import {useGetSyncReviewQuery} from '../../store/sync';
 import {selectSyncStatus} from '../../store/syncStatus';
 import {useCountWorksQuery} from '../../store/works';
 import {messages} from './messages';
+import {RestoredWorks} from './RestoredWorks';
 
 export function RestoreProgress({
   localWorkIds,
@@ -41,22 +42,19 @@ export function RestoreProgress({
         <Button
           variant={isRestored ? 'primary' : 'secondary'}
           label={formatMessage(
-            isRestored ? commonMessages.done : messages.continueInBackground,
+            isRestored ? commonMessages.done : messages.keepUsingApp,
           )}
           onPress={closeScreen}
         />
       }>
-      <EmptyState
-        title={formatMessage(
-          isRestored ? messages.restoredTitle : messages.restoringTitle,
-        )}
-        description={formatMessage(
-          isRestored
-            ? messages.restoredDescription
-            : messages.restoringDescription,
-          {count: workCount},
-        )}
-      />
+      {isRestored ? (
+        <RestoredWorks workCount={workCount} />
+      ) : (
+        <EmptyState
+          title={formatMessage(messages.restoringTitle)}
+          description={formatMessage(messages.restoringDescription)}
+        />
+      )}
       {activity && (
         <ListGroup>
           <SyncActivityRow {...activity} />

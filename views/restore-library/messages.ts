@@ -27,7 +27,7 @@ export const messages = {
   },
   keyHint: {
     id: 'restoreLibrary.keyHint',
-    defaultMessage: '30 letters and numbers. Spaces and dashes don’t matter.',
+    defaultMessage: '30 letters and numbers, with or without dashes.',
   },
   keyInvalid: {
     id: 'restoreLibrary.keyInvalid',
@@ -94,7 +94,7 @@ export const messages = {
   },
   restoringDescription: {
     id: 'restoreLibrary.restoringDescription',
-    defaultMessage: 'You can keep using Recto while this finishes.',
+    defaultMessage: 'This continues as long as Recto is open.',
   },
   restoredTitle: {
     id: 'restoreLibrary.restoredTitle',
@@ -115,8 +115,8 @@ export const messages = {
     defaultMessage: 'Nothing is renumbered until you agree.',
   },
   review: {id: 'restoreLibrary.review', defaultMessage: 'Review'},
-  continueInBackground: {
-    id: 'restoreLibrary.continueInBackground',
-    defaultMessage: 'Continue in the background',
+  keepUsingApp: {
+    id: 'restoreLibrary.keepUsingApp',
+    defaultMessage: 'Keep using Recto',
   },
 } satisfies MessageTable;

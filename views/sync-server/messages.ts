@@ -5,7 +5,7 @@ export const messages = {
   description: {
     id: 'syncServer.description',
     defaultMessage:
-      'Your cloud copy is kept on a Recto sync server. Enter the address you were given, or that of your own.',
+      'Your cloud copy is kept on a Recto sync server. Enter its address.',
   },
   changeHint: {
     id: 'syncServer.changeHint',

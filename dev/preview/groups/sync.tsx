@@ -49,7 +49,7 @@ export function createSyncStandIns({
     controls: (
       <ControlGroup title="Sync">
         <SelectControl
-          label="Connection"
+          label="Network"
           observable={networkStatus.connectionType}
           options={['wifi', 'cellular', 'none']}
         />

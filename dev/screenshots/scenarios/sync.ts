@@ -11,7 +11,7 @@ async function setConnectionType(
   session: ScreenshotSession,
   type: string,
 ): Promise<void> {
-  await session.controls.getByLabel('Connection').selectOption(type);
+  await session.controls.getByLabel('Network').selectOption(type);
 }
 
 /** Returns another device's edit of `record`. With `baseRevision` 0 it conflicts. */
