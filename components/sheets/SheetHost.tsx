@@ -77,6 +77,9 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
     [],
   );
 
+  // A caller may be waiting for an answer when the screen closes.
+  useEffect(() => () => latestSheet.current?.onDismiss(), []);
+
   useEffect(() => {
     if (sheet && !sheet.isOpen) {
       const timer = setTimeout(

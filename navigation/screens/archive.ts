@@ -1,3 +1,6 @@
+import {RestoreArchive} from '../../views/restore-archive/RestoreArchive';
 import type {ScreenRegistry} from '../routes';
 
-export const archiveScreens: Partial<ScreenRegistry> = {};
+export const archiveScreens: Partial<ScreenRegistry> = {
+  RestoreArchive: {Component: RestoreArchive, presentation: 'push'},
+};

@@ -1,1 +1,5 @@
-export interface ArchiveServices {}
+import type {Archiver} from '../Archiver';
+
+export interface ArchiveServices {
+  archiver: Archiver;
+}

@@ -96,13 +96,11 @@ describe('Paywall', () => {
   });
 
   it('restores a subscription of the store account', async () => {
-    jest
-      .spyOn(billing, 'restore')
-      .mockResolvedValue({
-        productId: 'studio',
-        expiresAt: null,
-        willRenew: true,
-      });
+    jest.spyOn(billing, 'restore').mockResolvedValue({
+      productId: 'studio',
+      expiresAt: null,
+      willRenew: true,
+    });
     await openPaywall();
 
     await pressControl('Restore');
@@ -189,5 +187,41 @@ describe('presets', () => {
     await pressControl('Delete');
 
     expect(await findText('No presets yet')).toBeOnTheScreen();
+  });
+});
+
+describe('library ZIP', () => {
+  async function pickArchiveOnNewPhone(bytes) {
+    const newPhone = await createTestPhone();
+    newPhone.services.archiver.pickArchive.mockResolvedValue(
+      URL.createObjectURL(new Blob([bytes])),
+    );
+    await launchApp(newPhone);
+    await pressControl('Restore my library');
+    await pressControl('From a library ZIP');
+    await pressControl('Choose a file');
+  }
+
+  it('carries the library to a new phone that has no subscription', async () => {
+    const {files, shareSheet} = phone.services;
+    await addWork(phone.catalog, {title: 'Iris'});
+    await launchApp(phone);
+    await openSection('Studio');
+    await pressControl('Library ZIP');
+    await pressControl('Subscribe');
+    await waitFor(() => expect(shareSheet.shareFiles).toHaveBeenCalled());
+    const [[archivePath]] = shareSheet.shareFiles.mock.calls[0];
+
+    await pickArchiveOnNewPhone(await files.readBytes(archivePath));
+    await pressControl('Restore');
+    await pressControl('Go to the Library');
+
+    expect(await findText('Iris')).toBeOnTheScreen();
+  });
+
+  it('explains why a file cannot be restored', async () => {
+    await pickArchiveOnNewPhone(new Uint8Array(100));
+
+    expect(await findText(/damaged or incomplete/)).toBeOnTheScreen();
   });
 });

@@ -29,7 +29,7 @@ export const messages = {
   purchases: {
     id: 'privacyPolicy.purchases',
     defaultMessage:
-      'The App Store or Google Play handles the Studio subscription under its own privacy policy. Recto learns only your plan and whether it is active.',
+      'The App Store or Google Play handles the Studio subscription under its own privacy policy. Recto asks the store whether you subscribe each time you open the app, and learns only your plan and its status.',
   },
   componentsTitle: {
     id: 'privacyPolicy.componentsTitle',

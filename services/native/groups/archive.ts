@@ -1,3 +1,4 @@
 import type {ArchiveServices} from '../../groups/archive';
+import {archiver} from '../archiver';
 
-export const archiveServices: ArchiveServices = {};
+export const archiveServices: ArchiveServices = {archiver};

@@ -1,3 +1,5 @@
-export function createArchiveTestServices(_core) {
-  return {};
+import {createMemoryArchiver} from '../../../dev/services/createMemoryArchiver';
+
+export function createArchiveTestServices({files}) {
+  return {archiver: createMemoryArchiver(files, jest.fn())};
 }

@@ -1,0 +1,78 @@
+import {useState, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {useAbortableTask} from '../../helpers/useAbortableTask';
+import {useServices} from '../../helpers/useServices';
+import {commonMessages} from '../../i18n/commonMessages';
+import type {TaskProgress} from '../../services/task';
+import {useExportLibraryMutation} from '../../store/archive';
+import {RowContent} from '../lists/RowContent';
+import {ProgressBar} from '../ProgressBar';
+import {StudioRow} from '../studio/StudioRow';
+import {TextButton} from '../TextButton';
+import {useToasts} from '../toasts/useToasts';
+import {describeArchiveError} from './describeArchiveError';
+import {messages} from './messages';
+
+/** A list row that exports the library and shows the progress. Leaving the screen cancels the export. */
+export function LibraryArchiveRow(): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const {shareSheet} = useServices();
+  const {showError} = useToasts();
+  const [exportLibrary] = useExportLibraryMutation();
+  const [progress, setProgress] = useState<TaskProgress | null>(null);
+  const {createSignal, abortTask} = useAbortableTask();
+  const title = formatMessage(messages.title);
+
+  async function shareLibrary(): Promise<void> {
+    setProgress({completedCount: 0, totalCount: 0});
+    try {
+      const archivePath = await exportLibrary({
+        signal: createSignal(),
+        onProgress: setProgress,
+      }).unwrap();
+      await shareSheet.shareFiles([archivePath]);
+    } catch (error) {
+      showError(
+        error,
+        describeArchiveError(intl, error) ??
+          formatMessage(messages.exportFailed),
+      );
+    } finally {
+      setProgress(null);
+    }
+  }
+
+  function describeProgress({
+    completedCount,
+    totalCount,
+  }: TaskProgress): string {
+    if (completedCount < totalCount) {
+      return formatMessage(messages.packing, {
+        workNumber: completedCount + 1,
+        totalCount,
+      });
+    }
+    return formatMessage(
+      totalCount === 0 ? messages.preparing : messages.finishing,
+    );
+  }
+
+  if (!progress) {
+    return <StudioRow icon="archive" title={title} onPress={shareLibrary} />;
+  }
+  return (
+    <RowContent
+      icon="archive"
+      title={title}
+      description={describeProgress(progress)}
+      trailing={
+        <TextButton
+          label={formatMessage(commonMessages.cancel)}
+          onPress={abortTask}
+        />
+      }>
+      <ProgressBar accessibilityLabel={title} progress={progress} />
+    </RowContent>
+  );
+}

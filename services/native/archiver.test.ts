@@ -1,0 +1,67 @@
+import '../../test/native-modules/fileSystem';
+import {File} from 'expo-file-system';
+import {NativeModules} from 'react-native';
+import {TaskCancelledError} from '../task';
+import {archiver} from './archiver';
+
+const nativeModule = {
+  zipFolder: jest.fn(async (_source, target) => target),
+  listContents: jest.fn(),
+  cancel: jest.fn(async () => {}),
+};
+NativeModules.RNZipArchive = nativeModule;
+
+it('stores a directory without compression, by absolute paths', async () => {
+  await archiver.createArchive('temporary/a b', 'temporary/library.zip');
+
+  expect(nativeModule.zipFolder).toHaveBeenCalledWith(
+    '/mock/document/temporary/a b',
+    '/mock/document/temporary/library.zip',
+    0,
+  );
+});
+
+it('reports an aborted signal as a cancelled task', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  const result = archiver.createArchive('a', 'a.zip', controller.signal);
+
+  await expect(result).rejects.toThrow(TaskCancelledError);
+});
+
+it('lists entries with their uncompressed size', async () => {
+  nativeModule.listContents.mockResolvedValue([
+    {
+      path: '../a.jpg',
+      size: 900,
+      compressedSize: 10,
+      isDirectory: false,
+      isEncrypted: false,
+    },
+  ]);
+
+  expect(await archiver.listEntries('a.zip')).toEqual([
+    {name: '../a.jpg', sizeBytes: 900},
+  ]);
+});
+
+it.each([
+  ['nothing when the picker is cancelled', null, null],
+  [
+    'the temporary copy that iOS makes',
+    {uri: 'file:///tmp/Inbox/a.zip'},
+    'file:///tmp/Inbox/a.zip',
+  ],
+  [
+    'a copy of an Android document',
+    {uri: 'content://downloads/7', copy: async () => {}},
+    'file:///mock/cache/picked-archive.zip',
+  ],
+])('picks %s', async (_description, file, expectedUri) => {
+  jest
+    .spyOn(File, 'pickFileAsync')
+    .mockResolvedValue({result: file, canceled: file === null});
+
+  expect(await archiver.pickArchive()).toBe(expectedUri);
+});

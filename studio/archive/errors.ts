@@ -1,0 +1,22 @@
+export type ArchiveFault =
+  'damaged' | 'foreign' | 'newerVersion' | 'unsafeEntry';
+
+export class InvalidArchiveError extends Error {
+  readonly name = 'InvalidArchiveError';
+
+  constructor(
+    readonly fault: ArchiveFault,
+    message: string,
+    cause?: unknown,
+  ) {
+    super(message, {cause});
+  }
+}
+
+export class InsufficientSpaceError extends Error {
+  readonly name = 'InsufficientSpaceError';
+
+  constructor(readonly missingBytes: number) {
+    super(`The operation needs ${missingBytes} more bytes of free storage`);
+  }
+}

@@ -1,0 +1,140 @@
+import {useState, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {describeArchiveError} from '../../components/archive/describeArchiveError';
+import {Button} from '../../components/Button';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Screen} from '../../components/Screen';
+import {useShowSheet} from '../../components/sheets/SheetHost';
+import {EmptyState} from '../../components/states/EmptyState';
+import {useAbortableTask} from '../../helpers/useAbortableTask';
+import {useServices} from '../../helpers/useServices';
+import {commonMessages} from '../../i18n/commonMessages';
+import {describeError} from '../../i18n/describeError';
+import {useNavigation} from '../../navigation/useNavigation';
+import {TaskCancelledError, type TaskProgress} from '../../services/task';
+import {useRestoreArchiveMutation} from '../../store/archive';
+import type {RestoreSummary} from '../../studio/archive/restoreLibrary';
+import {messages} from './messages';
+import {SummaryDialog} from './SummaryDialog';
+
+type RestoreStep =
+  | {name: 'idle' | 'restoring' | 'restored'}
+  | {name: 'checking'; progress: TaskProgress}
+  | {name: 'failed'; error: unknown};
+
+export function RestoreArchive(): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const {archiver} = useServices();
+  const {openScreen} = useNavigation();
+  const showSheet = useShowSheet();
+  const [restoreArchive] = useRestoreArchiveMutation();
+  const [step, setStep] = useState<RestoreStep>({name: 'idle'});
+  const {createSignal, abortTask} = useAbortableTask();
+
+  async function confirmRestore(summary: RestoreSummary): Promise<boolean> {
+    const isConfirmed = await showSheet<boolean>(closeSheet => (
+      <SummaryDialog summary={summary} onClose={closeSheet} />
+    ));
+    setStep({name: isConfirmed ? 'restoring' : 'idle'});
+    return isConfirmed ?? false;
+  }
+
+  async function restoreFromFile(): Promise<void> {
+    const signal = createSignal();
+    const onProgress = (progress: TaskProgress): void =>
+      setStep({name: 'checking', progress});
+    try {
+      onProgress({completedCount: 0, totalCount: 1});
+      const archiveUri = await archiver.pickArchive();
+      const isRestored =
+        archiveUri !== null &&
+        (await restoreArchive({
+          archiveUri,
+          confirmRestore,
+          signal,
+          onProgress,
+        }).unwrap());
+      setStep({name: isRestored ? 'restored' : 'idle'});
+    } catch (error) {
+      setStep(
+        error instanceof TaskCancelledError
+          ? {name: 'idle'}
+          : {name: 'failed', error},
+      );
+    }
+  }
+
+  function renderStep(): ReactElement {
+    switch (step.name) {
+      case 'idle':
+        return (
+          <EmptyState
+            title={formatMessage(messages.title)}
+            description={formatMessage(messages.description)}>
+            <Button
+              icon="archive"
+              label={formatMessage(messages.chooseFile)}
+              onPress={restoreFromFile}
+            />
+          </EmptyState>
+        );
+      case 'checking':
+        return (
+          <EmptyState
+            title={formatMessage(messages.checking)}
+            description={formatMessage(messages.checkingDescription)}>
+            <ProgressBar
+              accessibilityLabel={formatMessage(messages.checking)}
+              progress={step.progress}
+            />
+            <Button
+              variant="secondary"
+              label={formatMessage(commonMessages.cancel)}
+              onPress={abortTask}
+            />
+          </EmptyState>
+        );
+      case 'restoring':
+        return (
+          <EmptyState
+            title={formatMessage(messages.restoring)}
+            description={formatMessage(messages.restoringDescription)}>
+            <Button
+              isBusy
+              label={formatMessage(messages.openLibrary)}
+              onPress={() => openScreen('Library')}
+            />
+          </EmptyState>
+        );
+      case 'restored':
+        return (
+          <EmptyState
+            title={formatMessage(messages.restored)}
+            description={formatMessage(messages.restoredDescription)}>
+            <Button
+              label={formatMessage(messages.openLibrary)}
+              onPress={() => openScreen('Library')}
+            />
+          </EmptyState>
+        );
+      case 'failed':
+        return (
+          <EmptyState
+            title={formatMessage(messages.failedTitle)}
+            description={describeError(
+              intl,
+              step.error,
+              describeArchiveError(intl, step.error),
+            )}>
+            <Button
+              label={formatMessage(messages.chooseAnotherFile)}
+              onPress={restoreFromFile}
+            />
+          </EmptyState>
+        );
+    }
+  }
+
+  return <Screen>{renderStep()}</Screen>;
+}

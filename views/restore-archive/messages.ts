@@ -1,0 +1,79 @@
+import type {MessageTable} from '../../i18n/MessageTable';
+
+export const messages = {
+  title: {id: 'restoreArchive.title', defaultMessage: 'Restore from a ZIP'},
+  description: {
+    id: 'restoreArchive.description',
+    defaultMessage:
+      'Choose a library ZIP that you exported from Recto. You’ll see what it adds before anything changes, and newer work on this phone is kept.',
+  },
+  chooseFile: {
+    id: 'restoreArchive.chooseFile',
+    defaultMessage: 'Choose a file',
+  },
+  chooseAnotherFile: {
+    id: 'restoreArchive.chooseAnotherFile',
+    defaultMessage: 'Choose another file',
+  },
+  checking: {id: 'restoreArchive.checking', defaultMessage: 'Checking the ZIP'},
+  checkingDescription: {
+    id: 'restoreArchive.checkingDescription',
+    defaultMessage: 'Recto makes sure that every photo is intact.',
+  },
+  failedTitle: {
+    id: 'restoreArchive.failedTitle',
+    defaultMessage: 'Nothing was restored',
+  },
+  summaryTitle: {
+    id: 'restoreArchive.summaryTitle',
+    defaultMessage: 'Ready to restore',
+  },
+  upToDateTitle: {
+    id: 'restoreArchive.upToDateTitle',
+    defaultMessage: 'Nothing to add',
+  },
+  exportedAt: {
+    id: 'restoreArchive.exportedAt',
+    defaultMessage: 'This ZIP was exported on {date, date, long}.',
+  },
+  restore: {id: 'restoreArchive.restore', defaultMessage: 'Restore'},
+  restoring: {id: 'restoreArchive.restoring', defaultMessage: 'Restoring…'},
+  restoringDescription: {
+    id: 'restoreArchive.restoringDescription',
+    defaultMessage: 'Keep Recto open until this is done.',
+  },
+  restored: {
+    id: 'restoreArchive.restored',
+    defaultMessage: 'Your library is restored',
+  },
+  restoredDescription: {
+    id: 'restoreArchive.restoredDescription',
+    defaultMessage: 'The works from the ZIP are on this phone now.',
+  },
+  openLibrary: {
+    id: 'restoreArchive.openLibrary',
+    defaultMessage: 'Go to the Library',
+  },
+} satisfies MessageTable;
+
+export const countMessages = {
+  newWorks: {id: 'restoreArchive.count.newWorks', defaultMessage: 'New works'},
+  updatedWorks: {
+    id: 'restoreArchive.count.updatedWorks',
+    defaultMessage: 'Works that are newer in the ZIP',
+  },
+  photos: {id: 'restoreArchive.count.photos', defaultMessage: 'Photos'},
+  collections: {
+    id: 'restoreArchive.count.collections',
+    defaultMessage: 'Collections',
+  },
+  certificates: {
+    id: 'restoreArchive.count.certificates',
+    defaultMessage: 'Certificates',
+  },
+  presets: {id: 'restoreArchive.count.presets', defaultMessage: 'Presets'},
+  unchangedWorks: {
+    id: 'restoreArchive.count.unchangedWorks',
+    defaultMessage: 'Works kept as they are',
+  },
+} satisfies MessageTable;
