@@ -1,7 +1,6 @@
 import {useIntl} from 'react-intl';
 import type {ImportResult} from '../../catalog/captures/importPhotos';
 import type {CaptureTarget} from '../../catalog/captures/pendingCaptures';
-import {useServices} from '../../helpers/useServices';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {PickedPhoto} from '../../services/PhotoPicker';
 import {reportProgress, TaskCancelledError} from '../../services/task';
