@@ -7,6 +7,8 @@ import {archiver} from './archiver';
 const nativeModule = {
   zipFolder: jest.fn(async (_source, target) => target),
   listContents: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
   cancel: jest.fn(async () => {}),
 };
 NativeModules.RNZipArchive = nativeModule;
