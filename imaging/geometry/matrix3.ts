@@ -8,7 +8,7 @@ export function getDotProduct(a: Vector3, b: Vector3): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
 
-function getCrossProduct(a: Vector3, b: Vector3): Vector3 {
+export function getCrossProduct(a: Vector3, b: Vector3): Vector3 {
   'worklet';
   return [
     a[1] * b[2] - a[2] * b[1],
