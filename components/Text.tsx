@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {createContext, useContext, type ReactElement} from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -15,6 +15,9 @@ interface TextProps extends NativeTextProps {
 
 const variantStyles = StyleSheet.create(typography);
 
+/** Lowers the limit of the system's text size, for controls that share the display with a camera picture. */
+export const MaxFontScaleContext = createContext(Infinity);
+
 /** Headings grow less than body text with the system's text size, as the platforms' own do. */
 export function getMaxFontScale(fontSize: number): number {
   return fontSize >= typography.title.fontSize ? 1.3 : 2;
@@ -28,9 +31,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const {colors} = useTheme();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    getMaxFontScale(typography[variant].fontSize),
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         variantStyles[variant],
         {color: colors[color], textAlign: align},
