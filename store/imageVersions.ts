@@ -8,11 +8,11 @@ import {
   getCorrectionSource,
   recorrectVersion,
   type CorrectionSubject,
+  type DimensionOptions,
   type Recorrection,
 } from '../catalog/images/recorrect';
 import {getData} from '../catalog/records/readRecords';
 import type {ImageVersion} from '../catalog/types';
-import type {TaskControl} from '../services/task';
 import {api, createQueryFn} from './api';
 
 interface ImageRepair {
@@ -40,9 +40,9 @@ export const {
       ),
       invalidatesTags: ['Work'],
     }),
-    applyDimensions: build.mutation<void, {workId: string} & TaskControl>({
-      queryFn: createQueryFn(({catalog}, {workId, ...control}) =>
-        applyDimensions(catalog, workId, control),
+    applyDimensions: build.mutation<void, {workId: string} & DimensionOptions>({
+      queryFn: createQueryFn(({catalog}, {workId, ...options}) =>
+        applyDimensions(catalog, workId, options),
       ),
       invalidatesTags: ['Work'],
     }),

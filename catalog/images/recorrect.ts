@@ -103,14 +103,19 @@ export async function recorrectVersion(
   return supersedeVersion(catalog, version, correction, size);
 }
 
+export interface DimensionOptions extends TaskControl {
+  /** Renders to the photos' own proportions although the work has dimensions. */
+  keepsProportions?: boolean;
+}
+
 /** Renders each stage to the work's stored dimensions, or to its photo's proportions if the work has none. */
 export async function applyDimensions(
   catalog: Catalog,
   workId: string,
-  control: TaskControl = {},
+  {keepsProportions, ...control}: DimensionOptions = {},
 ): Promise<void> {
   const {work, stages} = await getWorkDetails(catalog.database, workId);
-  const aspectRatio = getEnteredAspectRatio(work);
+  const aspectRatio = keepsProportions ? null : getEnteredAspectRatio(work);
   for (const [index, {version}] of stages.entries()) {
     await reportProgress(control, index, stages.length);
     const correction = getCorrection(version);

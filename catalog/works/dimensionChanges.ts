@@ -13,7 +13,11 @@ export interface DimensionChange {
   currentVersion: ImageVersion | null;
   dimensions: Dimensions;
   fit: DimensionFit;
+  /** True if the image is to have its photo's proportions. `fit` then refers to those. */
+  keepsProportions?: boolean;
 }
+
+export type MismatchChoice = 'swap' | 'keep' | 'apply';
 
 const CONVERTED_SIGNIFICANT_DIGITS = 4;
 
@@ -64,15 +68,26 @@ export function distortsImage({fit}: DimensionChange): boolean {
   return fit === 'swapped' || fit === 'mismatch';
 }
 
-/** Exchanges height and width if that makes them fit the image. */
-export function swapToFit(change: DimensionChange): DimensionChange {
-  if (change.fit !== 'swapped') {
+/** Applies the user's answer to a change that would distort its image. Where a swap does not fit, it acts as `keep`. */
+export function resolveMismatch(
+  change: DimensionChange,
+  choice: MismatchChoice,
+): DimensionChange {
+  const {currentVersion, dimensions, fit} = change;
+  if (choice === 'apply' || !currentVersion || !distortsImage(change)) {
     return change;
   }
-  const {height, width} = change.dimensions;
+  if (choice === 'swap' && fit === 'swapped') {
+    const {height, width} = dimensions;
+    return {
+      ...change,
+      dimensions: {...dimensions, height: width, width: height},
+      fit: 'close',
+    };
+  }
   return {
     ...change,
-    dimensions: {...change.dimensions, height: width, width: height},
-    fit: 'close',
+    fit: getDimensionFit(currentVersion, {height: null, width: null}),
+    keepsProportions: true,
   };
 }

@@ -49,7 +49,7 @@ export function FieldRow({
 
   const revealFirstError = useEffectEvent(() => {
     if (errors.length > 0 && claimFirstError(submitCount)) {
-      scrollToView(rowRef.current, spacing.lg);
+      scrollToView(rowRef.current, spacing.sm);
       AccessibilityInfo.announceForAccessibility(errors[0]);
     }
   });

@@ -6,11 +6,13 @@ import {getEnteredAspectRatio} from '../../catalog/images/correctedSize';
 import type {ImageVersion} from '../../catalog/types';
 import {
   distortsImage,
-  swapToFit,
+  resolveMismatch,
   type DimensionChange,
+  type MismatchChoice,
 } from '../../catalog/works/dimensionChanges';
 import {spacing} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
+import {getOutputSize} from '../../imaging/geometry/getOutputSize';
 import {Button} from '../Button';
 import {ListGroup} from '../lists/ListGroup';
 import {ListRow} from '../lists/ListRow';
@@ -19,8 +21,6 @@ import {Text} from '../Text';
 import {ArtworkImage} from '../works/ArtworkImage';
 import {messages} from './messages';
 
-export type MismatchChoice = 'swap' | 'keep' | 'apply';
-
 interface MismatchDialogProps {
   /** At least one of them distorts its image. */
   changes: DimensionChange[];
@@ -28,20 +28,20 @@ interface MismatchDialogProps {
 }
 
 interface ShapeSampleProps {
-  image: ImageVersion | null;
+  version: ImageVersion | null;
+  /** `null` shows the photo's own proportions. */
+  aspectRatio: number | null;
   caption: string;
 }
 
 const SAMPLE_BOUNDS = {width: 128, height: 96};
 
-function getStretchedImage({
-  currentVersion,
-  dimensions,
-}: DimensionChange): ImageVersion | null {
-  const aspectRatio = getEnteredAspectRatio(dimensions);
-  return currentVersion && aspectRatio
-    ? {...currentVersion, widthPx: currentVersion.heightPx * aspectRatio}
-    : null;
+function reshapeVersion(
+  version: ImageVersion,
+  aspectRatio: number | null,
+): ImageVersion {
+  const {width, height} = getOutputSize({...version, aspectRatio});
+  return {...version, widthPx: width, heightPx: height};
 }
 
 /** Asks what to do with dimensions whose proportions differ from the photo's. */
@@ -58,7 +58,9 @@ export function MismatchDialog({
   const swapDescription =
     changes.length === 1
       ? formatMessage(messages.swapDescription, {
-          dimensions: formatEnteredDimensions(swapToFit(example).dimensions),
+          dimensions: formatEnteredDimensions(
+            resolveMismatch(example, 'swap').dimensions,
+          ),
         })
       : formatMessage(messages.swapSomeDescription, {count: swappedCount});
   return (
@@ -72,10 +74,15 @@ export function MismatchDialog({
       />
       <View aria-hidden style={styles.samples}>
         <ShapeSample
-          image={example.currentVersion}
+          version={example.currentVersion}
+          aspectRatio={null}
           caption={formatMessage(messages.photoShape)}
         />
-        <ShapeSample image={getStretchedImage(example)} caption={dimensions} />
+        <ShapeSample
+          version={example.currentVersion}
+          aspectRatio={getEnteredAspectRatio(example.dimensions)}
+          caption={dimensions}
+        />
       </View>
       <ListGroup>
         {swappedCount > 0 && (
@@ -113,7 +120,12 @@ export function MismatchDialog({
   );
 }
 
-function ShapeSample({image, caption}: ShapeSampleProps): ReactElement {
+function ShapeSample({
+  version,
+  aspectRatio,
+  caption,
+}: ShapeSampleProps): ReactElement {
+  const image = version && reshapeVersion(version, aspectRatio);
   return (
     <View style={styles.sample}>
       <View style={styles.sampleImage}>

@@ -65,7 +65,7 @@ export const messages = {
   mismatchDescription: {
     id: 'workFields.mismatchDescription',
     defaultMessage:
-      '{count, plural, one {At {dimensions}, the image} other {These images}} would be stretched. Check your measurements, or choose what to do.',
+      '{count, plural, one {At {dimensions}, the image} other {These images}} would be stretched. Check your measurements, or choose below.',
   },
   photoShape: {id: 'workFields.photoShape', defaultMessage: 'As photographed'},
   swap: {id: 'workFields.swap', defaultMessage: 'Swap height and width'},
@@ -107,7 +107,10 @@ export const messages = {
   },
   renderFailed: {
     id: 'workFields.renderFailed',
-    defaultMessage:
-      'The details are saved, but an image wasn’t matched to its dimensions. Save again to retry.',
+    defaultMessage: 'The details are saved, but an image wasn’t updated',
+  },
+  skipRendering: {
+    id: 'workFields.skipRendering',
+    defaultMessage: 'Leave it as it is',
   },
 } satisfies MessageTable;

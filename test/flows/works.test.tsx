@@ -289,6 +289,22 @@ describe('metadata form', () => {
     expect(await findField('Title')).toHaveDisplayValue('Blue Iris');
   });
 
+  it('renders on retry after the storage was full', async () => {
+    const phone = await createPhoneWithIris();
+    await openForm(phone);
+    await fillFields({Height: '30', Width: '41'});
+    phone.services.files.freeBytes = 0;
+    await pressControl('Save');
+    await findText(/storage is full/);
+    phone.services.files.freeBytes = 1e9;
+
+    await pressControl('Try again');
+    await findText('Stages');
+
+    const {widthPx, heightPx} = (await phone.readIris()).currentVersion;
+    expect(widthPx / heightPx).toBeGreaterThan(4 / 3);
+  });
+
   it('asks before the back button discards a change', async () => {
     await openForm(await createPhoneWithIris());
     await fillField('Add tag', 'botan');

@@ -1,4 +1,5 @@
 import {endOfDay} from 'date-fns/endOfDay';
+import {min} from 'date-fns/min';
 import {set} from 'date-fns/set';
 import {useShowSheet} from '../../components/sheets/SheetHost';
 import {useServices} from '../../helpers/useServices';
@@ -31,13 +32,15 @@ export function usePickDay(): (value: Date) => Promise<Date | undefined> {
       value,
       maximumDate: endOfDay(clock.getTimeMs()),
     });
-    return (
-      day &&
-      set(value, {
-        year: day.getFullYear(),
-        month: day.getMonth(),
-        date: day.getDate(),
-      })
-    );
+    if (!day) {
+      return undefined;
+    }
+    const movedValue = set(value, {
+      year: day.getFullYear(),
+      month: day.getMonth(),
+      date: day.getDate(),
+    });
+    // A time later today would sort after the next photo that is taken.
+    return min([movedValue, clock.getTimeMs()]);
   };
 }
