@@ -5,7 +5,6 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {getStageName} from '../../components/stages/describeStage';
 import {EmptyState} from '../../components/states/EmptyState';
-import {Text} from '../../components/Text';
 import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
 import {spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
@@ -68,25 +67,20 @@ export function CompareStages({
       layout="fixed"
       header={<Header title={formatMessage(messages.title)} />}
       footer={
-        <>
-          <Text variant="caption" color="textSecondary" align="center">
-            {formatMessage(messages.hint)}
-          </Text>
-          <View style={styles.choosers}>
-            <StageChooser
-              side={formatMessage(messages.leftSide)}
-              stages={stages}
-              value={left}
-              onChange={stage => showPair(stage, right)}
-            />
-            <StageChooser
-              side={formatMessage(messages.rightSide)}
-              stages={stages}
-              value={right}
-              onChange={stage => showPair(left, stage)}
-            />
-          </View>
-        </>
+        <View style={styles.choosers}>
+          <StageChooser
+            side={formatMessage(messages.leftSide)}
+            stages={stages}
+            value={left}
+            onChange={stage => showPair(stage, right)}
+          />
+          <StageChooser
+            side={formatMessage(messages.rightSide)}
+            stages={stages}
+            value={right}
+            onChange={stage => showPair(left, stage)}
+          />
+        </View>
       }>
       <View onLayout={handleLayout} style={styles.images} testID="comparison">
         {bounds && <WipeSlider left={left} right={right} bounds={bounds} />}
@@ -102,5 +96,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: spacing.screen,
   },
-  choosers: {flexDirection: 'row', gap: spacing.md},
+  choosers: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import type {StageDetails} from '../../catalog/works/workDetails';
+import {getColumnStyle} from '../../components/forms/FieldRow';
 import {Icon} from '../../components/Icon';
 import {useDialogs} from '../../components/sheets/useDialogs';
 import {formatDay} from '../../components/stages/describeStage';
@@ -21,6 +22,8 @@ interface StageChooserProps {
   value: NamedStage;
   onChange: (stage: NamedStage) => void;
 }
+
+const MIN_WIDTH_PT = 130;
 
 export function StageChooser({
   side,
@@ -54,7 +57,7 @@ export function StageChooser({
         name: value.name,
       })}
       onPress={chooseStage}
-      style={styles.button}>
+      style={[styles.button, getColumnStyle(MIN_WIDTH_PT)]}>
       <View style={styles.texts}>
         <Text variant="action" numberOfLines={1}>
           {value.name}
@@ -70,7 +73,6 @@ export function StageChooser({
 
 const useThemedStyles = createThemedStyles(({colors}) => ({
   button: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -2,10 +2,6 @@ import type {MessageTable} from '../../i18n/MessageTable';
 
 export const messages = {
   title: {id: 'compareStages.title', defaultMessage: 'Compare'},
-  hint: {
-    id: 'compareStages.hint',
-    defaultMessage: 'Drag across the image to compare.',
-  },
   divider: {id: 'compareStages.divider', defaultMessage: 'Divider'},
   dividerValue: {
     id: 'compareStages.dividerValue',

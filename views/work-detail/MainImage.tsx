@@ -83,7 +83,7 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    maxWidth: 260,
+    maxWidth: 300,
     minHeight: 180,
   },
 }));

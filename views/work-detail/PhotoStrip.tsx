@@ -21,7 +21,7 @@ interface PhotoStripProps {
 
 const ENTRY_WIDTH_PT = 108;
 /** Entries widen with the system's text size, up to this factor. */
-const MAX_ENTRY_SCALE = 1.6;
+const MAX_ENTRY_SCALE = 2;
 
 /** A horizontal list of photos with their names and dates, oldest first. */
 export function PhotoStrip({details, group}: PhotoStripProps): ReactElement {

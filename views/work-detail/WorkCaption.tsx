@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: 2,
   },
-  artist: {flexGrow: 1, flexShrink: 1},
+  artist: {flexGrow: 1, maxWidth: '100%'},
 });

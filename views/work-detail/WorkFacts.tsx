@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     rowGap: 2,
     paddingVertical: spacing.md,
   },
-  value: {flexShrink: 1},
+  value: {maxWidth: '100%'},
 });

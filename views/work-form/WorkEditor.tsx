@@ -148,6 +148,7 @@ export function WorkEditor({
 const styles = StyleSheet.create({
   topRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.md,
