@@ -43,7 +43,7 @@ export function DimensionFields(): ReactElement {
   );
 }
 
-function LengthField(fieldProps: LengthFieldProps): ReactElement {
+export function LengthField(fieldProps: LengthFieldProps): ReactElement {
   const {formatMessage} = useIntl();
   return (
     <TextField

@@ -5,6 +5,14 @@ import {radii, spacing, typography} from '../../../helpers/theme';
 import type {InlineDatePickerProps} from '../../../services/DatePicker';
 
 const INPUT_FORMAT = 'yyyy-MM-dd';
+const INPUT_STYLE = {
+  height: 46,
+  paddingInline: spacing.md,
+  border: 'none',
+  borderRadius: radii.input,
+  fontFamily: typography.bodyLarge.fontFamily,
+  fontSize: typography.bodyLarge.fontSize,
+};
 
 export function DateInput({
   value,
@@ -25,16 +33,7 @@ export function DateInput({
           onChange(parseISO(target.value));
         }
       }}
-      style={{
-        accentColor,
-        colorScheme,
-        height: 46,
-        paddingInline: spacing.md,
-        border: 'none',
-        borderRadius: radii.input,
-        fontFamily: typography.bodyLarge.fontFamily,
-        fontSize: typography.bodyLarge.fontSize,
-      }}
+      style={{...INPUT_STYLE, accentColor, colorScheme}}
     />
   );
 }
