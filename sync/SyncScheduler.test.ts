@@ -1,7 +1,6 @@
 import {createCollection} from '../catalog/collections/collections';
 import {MemorySyncStore} from '../test/sync/MemorySyncStore';
 import {createTestDevice} from '../test/sync/createTestDevice';
-import {createDirectTransport} from '../test/sync/simulation/createDirectTransport';
 import {SyncScheduler} from './SyncScheduler';
 import {HttpStatusError} from './errors';
 
@@ -13,8 +12,8 @@ beforeEach(async () => {
   const store = new MemorySyncStore();
   sendRequest = jest.fn(handleRequest => handleRequest());
   device = await createTestDevice('direct', {
-    openTransport: ({token}) =>
-      createDirectTransport(store, device.files, token, sendRequest),
+    store,
+    sendRequest,
   });
   scheduler = new SyncScheduler(device.engine);
   jest.useFakeTimers();

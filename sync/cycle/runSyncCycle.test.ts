@@ -21,7 +21,7 @@ import {
   listAllRecords,
   runCycles,
 } from '../../test/sync/createTestDevice';
-import {startMemoryServer} from '../../test/sync/startMemoryServer';
+import {MemorySyncStore} from '../../test/sync/MemorySyncStore';
 import {renumberWorks} from '../review/duplicateNumbers';
 import {getSyncReview} from '../review/getSyncReview';
 import {resolveConflict} from '../review/resolveConflict';
@@ -29,22 +29,17 @@ import {markAllUnsent} from '../storage/unsentRecords';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-let server;
 let phone;
 let tablet;
 let workId;
 let version;
 let collectionId;
 
-beforeAll(async () => {
-  server = await startMemoryServer();
-});
-
-afterAll(() => server.stop());
-
 /** Both devices start with one synchronized record of every type, and a second stage. */
 beforeEach(async () => {
-  [phone, tablet] = await createDevicePair(server.url);
+  [phone, tablet] = await createDevicePair('direct', {
+    store: new MemorySyncStore(),
+  });
   const {work} = await addWork(phone, {title: 'Marsh'});
   workId = work.id;
   version = await addStage(phone, workId);

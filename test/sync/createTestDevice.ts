@@ -6,15 +6,21 @@ import {SyncEngine} from '../../sync/SyncEngine';
 import {connectLibrary, findRecoveryKey} from '../../sync/cloudLibrary';
 import {HttpTransport} from '../../sync/transport/HttpTransport';
 import {createTestCatalog} from '../createTestCatalog';
+import {createDirectTransport} from './createDirectTransport';
 import {createMemorySecureStorage} from './createMemorySecureStorage';
 
 /**
  * Creates a catalog with a sync engine, and with sync turned on. The result can be passed to every
- * catalog function. Nothing is sent until the test runs a cycle.
+ * catalog function. Nothing is sent until the test runs a cycle. With `store`, it bypasses HTTP.
  */
 export async function createTestDevice(
   serverUrl,
-  {openTransport, timeoutMs, catalog} = {},
+  {
+    catalog,
+    timeoutMs,
+    store,
+    sendRequest = handleRequest => handleRequest(),
+  } = {},
 ) {
   const device = catalog ?? (await createTestCatalog());
   const settings = {isEnabled: true, serverUrl, uploadsOnWifiOnly: true};
@@ -23,14 +29,14 @@ export async function createTestDevice(
     deviceName: 'Test phone',
     networkStatus: new FakeNetworkStatus(),
     secureStorage: createMemorySecureStorage(),
-    openTransport:
-      openTransport ??
-      (options =>
-        new HttpTransport(
-          createFetchFileTransfer(device.files),
-          options,
-          timeoutMs,
-        )),
+    openTransport: options =>
+      store
+        ? createDirectTransport(store, device.files, options.token, sendRequest)
+        : new HttpTransport(
+            createFetchFileTransfer(device.files),
+            options,
+            timeoutMs,
+          ),
   };
   const host = {
     getSettings: () => settings,
@@ -71,9 +77,9 @@ export async function joinLibrary(device, registeredDevice) {
 }
 
 /** Returns two synchronized devices of one new library. */
-export async function createDevicePair(serverUrl) {
-  const phone = await createTestDevice(serverUrl);
-  const tablet = await createTestDevice(serverUrl);
+export async function createDevicePair(serverUrl, options) {
+  const phone = await createTestDevice(serverUrl, options);
+  const tablet = await createTestDevice(serverUrl, options);
   await runCycles(phone);
   await joinLibrary(tablet, phone);
   return [phone, tablet];

@@ -157,7 +157,7 @@ export function describeRecords(getServerUrl) {
       {baseRevision: -1},
       {fileHashes: ['../secret']},
       {data: undefined},
-    ])('refuses a record with %p', async overrides => {
+    ])('refuses a record with %o', async overrides => {
       const response = await device.sendRequest('POST', '/sync/push', {
         records: [createRecord(overrides)],
       });

@@ -8,7 +8,6 @@ import {createTestClock} from '../../createTestCatalog';
 import {MemorySyncStore} from '../MemorySyncStore';
 import {hashContents} from '../ProtocolClient';
 import {createTestDevice, joinLibrary} from '../createTestDevice';
-import {createDirectTransport} from './createDirectTransport';
 import {findViolations} from './findViolations';
 import {UserHistory, performUserAction} from './userActions';
 
@@ -120,8 +119,8 @@ async function runDevices(seed, connections) {
         database: await openDatabase(connection),
         files: new MemoryFileStorage(),
       }),
-      openTransport: ({token}) =>
-        createDirectTransport(store, device.files, token, sendRequest),
+      store,
+      sendRequest,
     });
     devices.push(device);
   }

@@ -1,7 +1,7 @@
 import {runSimulation} from './runSimulation';
 
-// In seed 10, a purged work comes back after the rollback has lost one of its photos.
-it.each([0, 1, 10])(
+// In seeds 10 and 266, the rollback loses a photo that a pending record refers to.
+it.each([0, 10, 266])(
   'converges without losing an edit or a photo for seed %d',
   async seed => {
     expect(await runSimulation(seed)).toEqual([]);

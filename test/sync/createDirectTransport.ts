@@ -2,8 +2,8 @@ import {
   createRecoveryKey,
   createToken,
   hashRecoveryKey,
-} from '../../../server/secrets';
-import {HttpStatusError} from '../../../sync/errors';
+} from '../../server/secrets';
+import {HttpStatusError} from '../../sync/errors';
 
 /** Calls `store` without HTTP, for speed. Every call passes through `sendRequest`, which can drop or delay it. */
 export function createDirectTransport(
