@@ -35,7 +35,7 @@ export interface NewPhoto
 }
 
 /** Consumes the picker's or camera's file, which may hold a location. */
-function readTemporaryFile(catalog: Catalog, uri: string): Promise<Uint8Array> {
+export function readTemporaryFile(catalog: Catalog, uri: string): Promise<Uint8Array> {
   const {files} = catalog;
   return runInTemporaryDirectory(catalog, async directory => {
     const path = `${directory}/photo`;
