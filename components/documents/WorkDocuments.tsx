@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useListDocumentsQuery} from '../../store/documents';
 import {Banner} from '../Banner';
 import {ListGroup} from '../lists/ListGroup';
+import {Text} from '../Text';
 import {messages} from './messages';
 import {SavedDocumentRow} from './SavedDocumentRow';
 
@@ -30,14 +33,23 @@ export function WorkDocuments({workId}: {workId: string}): ReactElement | null {
     return null;
   }
   return (
-    <ListGroup title={formatMessage(messages.sectionTitle)}>
-      {documents.map(savedDocument => (
-        <SavedDocumentRow
-          key={savedDocument.id}
-          savedDocument={savedDocument}
-          isOnWork
-        />
-      ))}
-    </ListGroup>
+    <View style={styles.section}>
+      <Text role="heading" variant="headline">
+        {formatMessage(messages.sectionTitle)}
+      </Text>
+      <ListGroup>
+        {documents.map(savedDocument => (
+          <SavedDocumentRow
+            key={savedDocument.id}
+            savedDocument={savedDocument}
+            isOnWork
+          />
+        ))}
+      </ListGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.md, paddingTop: spacing.md},
+});

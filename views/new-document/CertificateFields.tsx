@@ -15,9 +15,6 @@ export function CertificateFields({work}: {work: Work}): ReactElement {
   const certificate = documents?.find(({kind}) => kind === 'certificate');
   return (
     <>
-      <Text color="textSecondary">
-        {formatMessage(messages.certificateNote)}
-      </Text>
       {certificate && (
         <Banner
           icon="seal"
@@ -41,6 +38,9 @@ export function CertificateFields({work}: {work: Work}): ReactElement {
           autoComplete="name"
         />
       )}
+      <Text color="textSecondary">
+        {formatMessage(messages.certificateNote)}
+      </Text>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
-import {Text} from '../../components/Text';
+import {FieldError} from '../../components/forms/FieldFrame';
 import {MAX_DOCUMENT_WORK_COUNT} from '../../studio/documents/DocumentRequest';
 import {messages} from './messages';
 
@@ -19,16 +19,11 @@ export function SelectionFooter({
   const isOverLimit = count > max;
   return (
     <>
-      <Text
-        aria-live="polite"
-        variant="caption"
-        color={isOverLimit ? 'danger' : 'textSecondary'}
-        align="center">
-        {formatMessage(isOverLimit ? messages.overLimit : messages.limit, {
-          max,
-          count: count - max,
-        })}
-      </Text>
+      {isOverLimit && (
+        <FieldError
+          message={formatMessage(messages.overLimit, {max, count: count - max})}
+        />
+      )}
       <Button
         label={formatMessage(messages.continue, {count})}
         isDisabled={count === 0 || isOverLimit}

@@ -23,6 +23,7 @@ import {useDebouncedValue} from '../../helpers/useDebouncedValue';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useBackButton} from '../../navigation/useBackButton';
 import {useListWorkIdsMutation} from '../../store/works';
+import {MAX_DOCUMENT_WORK_COUNT} from '../../studio/documents/DocumentRequest';
 import type {DocumentKind} from '../../studio/documents/types';
 import {CheckMark} from './CheckMark';
 import {CollectionChips} from './CollectionChips';
@@ -58,6 +59,7 @@ export function WorkChooser({
   const [listWorkIds] = useListWorkIdsMutation();
   const allowsMultiple =
     kind === 'booklet' || kind === 'labels' || initialWorkIds.length > 1;
+  const kindName = formatMessage(documentKindMessages[kind]);
   useBackButton(onCancel);
 
   function toggleWork(workId: string): void {
@@ -186,7 +188,14 @@ export function WorkChooser({
               title={formatMessage(
                 allowsMultiple ? messages.chooseWorks : messages.chooseWork,
               )}
-              description={formatMessage(documentKindMessages[kind])}
+              description={
+                allowsMultiple
+                  ? formatMessage(messages.limit, {
+                      kindName,
+                      max: MAX_DOCUMENT_WORK_COUNT,
+                    })
+                  : kindName
+              }
             />
             <SearchField
               placeholder={formatMessage(messages.search)}

@@ -19,7 +19,7 @@ export const messages = {
   },
   limit: {
     id: 'newDocument.limit',
-    defaultMessage: 'One PDF holds up to {max, number} works.',
+    defaultMessage: '{kindName} · up to {max, number} works',
   },
   overLimit: {
     id: 'newDocument.overLimit',
@@ -147,6 +147,6 @@ export const messages = {
   textTab: {id: 'newDocument.textTab', defaultMessage: 'Cover and text'},
   pageOrderHint: {
     id: 'newDocument.pageOrderHint',
-    defaultMessage: 'Drag to reorder. The first work is also the cover.',
+    defaultMessage: 'Drag to reorder. The first is the cover.',
   },
 } satisfies MessageTable;

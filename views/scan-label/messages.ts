@@ -8,8 +8,7 @@ export const messages = {
   },
   hint: {
     id: 'scanLabel.hint',
-    defaultMessage:
-      'Point the camera at the QR code on a label, passport or certificate.',
+    defaultMessage: 'Point the camera at a work’s QR code.',
   },
   scanAgain: {id: 'scanLabel.scanAgain', defaultMessage: 'Scan another'},
   trashedTitle: {
