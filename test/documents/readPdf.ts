@@ -24,18 +24,15 @@ export async function readPageTexts(bytes: Uint8Array) {
   return texts;
 }
 
-export async function rasterizePage(
-  bytes: Uint8Array,
-  pageIndex = 0,
-  dpi = PRINT_DPI,
-) {
+/** Renders the first page at `PRINT_DPI`. */
+export async function rasterizePage(bytes: Uint8Array) {
   const pdf = await openPdf(bytes);
-  const page = pdf.getPage(pageIndex);
+  const page = pdf.getPage(0);
   const {originalWidth, originalHeight} = page.getOriginalSize();
   // The `scale` option first truncates the page to whole points, which shrinks A4 by 0.3 mm.
   const {data, width, height} = await page.render({
-    width: Math.round((originalWidth * dpi) / 72),
-    height: Math.round((originalHeight * dpi) / 72),
+    width: Math.round((originalWidth * PRINT_DPI) / 72),
+    height: Math.round((originalHeight * PRINT_DPI) / 72),
     render: 'bitmap',
   });
   pdf.destroy();

@@ -169,6 +169,7 @@ describe('booklet', () => {
   });
 
   it('keeps the statement when the works change', async () => {
+    await pressControl('Cover and text');
     await fillField('Statement (optional)', 'I paint water.');
 
     await pressControl('Change works');
@@ -182,6 +183,7 @@ describe('booklet', () => {
   });
 
   it('asks before it discards a statement', async () => {
+    await pressControl('Cover and text');
     await fillField('Statement (optional)', 'I paint water.');
 
     await pressControl('Close');

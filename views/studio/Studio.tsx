@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {LibraryArchiveRow} from '../../components/archive/LibraryArchiveRow';
 import {DocumentKindRow} from '../../components/documents/DocumentKindRow';
 import {ListGroup} from '../../components/lists/ListGroup';
 import {ListRow} from '../../components/lists/ListRow';
@@ -40,6 +41,7 @@ export function Studio(): ReactElement {
       <ListGroup title={formatMessage(messages.forLibrary)}>
         {renderKindRow('booklet')}
         {renderKindRow('labels')}
+        <LibraryArchiveRow />
         <StudioRow
           icon="tag"
           title={formatMessage(messages.presets)}

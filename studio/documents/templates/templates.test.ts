@@ -7,6 +7,7 @@ import {
   TYPICAL_WORK,
 } from '../../../test/documents/documentWorks';
 import {
+  cropRaster,
   decodeQrCode,
   rasterizePage,
   readPageTexts,
@@ -137,13 +138,20 @@ describe.each(Object.keys(TEMPLATES))('%s', kind => {
 it.each(['passport', 'certificate'])(
   'prints the code of the work on a %s',
   async kind => {
+    const [{elements}] = layOutPages(kind, [TYPICAL_WORK]);
+    const {x, y, width} = elements.find(({type}) => type === 'qrCode');
+
     const page = await rasterizePage(
       await renderTemplate(kind, [TYPICAL_WORK]),
-      0,
-      200,
     );
 
-    expect(decodeQrCode(page)).toBe(formatWorkCode(TYPICAL_WORK));
+    const surroundings = cropRaster(page, {
+      x: x - 24,
+      y: y - 24,
+      width: width + 48,
+      height: width + 48,
+    });
+    expect(decodeQrCode(surroundings)).toBe(formatWorkCode(TYPICAL_WORK));
   },
 );
 
