@@ -45,7 +45,7 @@ export function ActionBar({actions}: {actions: BarAction[]}): ReactElement {
 
 const useThemedStyles = createThemedStyles(({colors}) => ({
   bar: {flexGrow: 0, flexShrink: 0},
-  actions: {flexGrow: 1, justifyContent: 'space-evenly'},
+  actions: {flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xs},
   action: {
     alignItems: 'center',
     gap: 6,

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../helpers/theme';
 import {NavigationButton} from './NavigationButton';
-import {Text} from './Text';
+import {MaxFontScaleContext, Text} from './Text';
 
 interface HeaderProps {
   /** Defaults to the menu, back or close button that fits how the screen was opened. */
@@ -11,26 +11,31 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
+/** Like the platforms' own bars, the header stays on one line at any text size. */
+const MAX_FONT_SCALE = 1.3;
+
 export function Header({
   leading = <NavigationButton />,
   title,
   trailing,
 }: HeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
-      {title !== undefined && (
-        <Text
-          role="heading"
-          variant="headline"
-          align="center"
-          numberOfLines={1}
-          style={styles.title}>
-          {title}
-        </Text>
-      )}
-      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
-    </View>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={styles.header}>
+        <View style={styles.side}>{leading}</View>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant="headline"
+            align="center"
+            numberOfLines={1}
+            style={styles.title}>
+            {title}
+          </Text>
+        )}
+        <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 
