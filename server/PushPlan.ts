@@ -89,12 +89,18 @@ export class PushPlan {
         : {type, id, status: 'applied', revision};
     // A conflict record only ever competes with its own tombstone, which loses no edit.
     if (loser && type !== 'conflict') {
-      result.conflict = await this.addConflict(toSyncRecord(loser));
+      result.conflict = await this.addConflict(
+        toSyncRecord(loser),
+        action === 'write',
+      );
     }
     return result;
   }
 
-  private async addConflict(loser: SyncRecord): Promise<PulledRecord> {
+  private async addConflict(
+    loser: SyncRecord,
+    isOverwritten: boolean,
+  ): Promise<PulledRecord> {
     const conflict: SyncRecord = {
       type: 'conflict',
       id: hashText(toCanonicalJson(loser)),
@@ -104,10 +110,15 @@ export class PushPlan {
       data: loser,
     };
     await this.loadRecords([conflict.id]);
-    return toPulledRecord(
-      this.storedRecords.get(formatRecordKey(conflict)) ??
-        this.writeRecord(conflict),
-    );
+    const existing = this.storedRecords.get(formatRecordKey(conflict));
+    // After a rollback, the loser of a resolved conflict can be stored and overwritten again.
+    if (existing?.purged && isOverwritten) {
+      const updatedAt = new Date(
+        Date.parse(existing.updatedAt) + 1,
+      ).toISOString();
+      return toPulledRecord(this.writeRecord({...conflict, updatedAt}));
+    }
+    return toPulledRecord(existing ?? this.writeRecord(conflict));
   }
 
   private rejectRecord(pushed: PushedRecord, missingHash: string): PushResult {

@@ -2,7 +2,26 @@ import type {IntlShape} from 'react-intl';
 import {formatEnteredDimensions} from '../../catalog/captions';
 import type {WorkFields} from '../../catalog/types';
 import {statusMessages} from '../../i18n/workMessages';
-import {fieldMessages} from './fieldMessages';
+import {fieldMessages} from '../work-fields/messages';
+import {messages} from './messages';
+
+const FIELD_NAMES = [
+  'title',
+  'artist',
+  'medium',
+  'year',
+  'dimensions',
+  'status',
+  'inventoryNumber',
+  'price',
+  'location',
+  'edition',
+  'inscriptions',
+  'tags',
+  'notes',
+] as const;
+
+const LABELS = {...fieldMessages, dimensions: messages.dimensions};
 
 interface FormattedField {
   label: string;
@@ -16,7 +35,7 @@ export function formatWorkFields(
   work: WorkFields,
 ): FormattedField[] {
   const {price, currency} = work;
-  const texts: Record<keyof typeof fieldMessages, string> = {
+  const texts: Record<(typeof FIELD_NAMES)[number], string> = {
     ...work,
     year: String(work.year ?? ''),
     dimensions: formatEnteredDimensions(work),
@@ -26,9 +45,8 @@ export function formatWorkFields(
       price === null ? '' : formatNumber(price, {style: 'currency', currency}),
     tags: work.tags.join(', '),
   };
-  const names = Object.keys(fieldMessages) as (keyof typeof fieldMessages)[];
-  return names.map(name => ({
-    label: formatMessage(fieldMessages[name]),
+  return FIELD_NAMES.map(name => ({
+    label: formatMessage(LABELS[name]),
     text: texts[name],
   }));
 }

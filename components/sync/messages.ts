@@ -108,6 +108,7 @@ export const messages = {
     id: 'sync.duplicateDescription',
     defaultMessage: 'Another work is also {inventoryNumber}.',
   },
+  dimensions: {id: 'sync.dimensions', defaultMessage: 'Dimensions'},
   serverAddress: {id: 'sync.serverAddress', defaultMessage: 'Server address'},
   addressRequired: {
     id: 'sync.addressRequired',

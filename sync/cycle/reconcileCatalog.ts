@@ -5,9 +5,8 @@ import {RECORD_DEFINITIONS} from '../../catalog/records/recordTypes';
 import {putRecord} from '../../catalog/records/writeRecords';
 import {CHILD_TYPES, purgeWorkChildren} from '../../catalog/trash/purge';
 import type {WorkData} from '../../catalog/types';
-import {toCanonicalJson} from '../protocol/records';
 import type {SyncRecord} from '../protocol/types';
-import {type CatalogRecord, parseLosingRecord} from '../recordConversion';
+import {parseLosingRecord} from '../recordConversion';
 import {
   purgeConflictRecord,
   selectConflictsWithoutCopy,
@@ -52,35 +51,24 @@ async function reconcileConflict(
   }
   const isImmutable =
     loser.type === 'imageVersion' || loser.type === 'certificate';
-  if (
-    !loser.data ||
-    isImmutable ||
-    (await equalsSyncedRecord(transaction, loser))
-  ) {
+  if (!loser.data || isImmutable) {
     // The losing side holds no edit that the user could miss.
     await purgeConflictRecord(transaction, conflict.id);
   } else if (loser.type === 'work') {
-    await addConflictCopy(transaction, conflict, loser.data);
+    await addConflictCopy(
+      transaction,
+      conflict.id,
+      loser.updatedAt,
+      loser.data,
+    );
   }
-}
-
-async function equalsSyncedRecord(
-  transaction: Transaction,
-  {type, id, data}: CatalogRecord,
-): Promise<boolean> {
-  const [syncedData] = await selectData(
-    transaction,
-    type,
-    "id = ? AND syncState = 'synced'",
-    [id],
-  );
-  return toCanonicalJson(syncedData) === toCanonicalJson(data);
 }
 
 /** A purged work, or one whose images have not arrived, gets no copy. Its conflict is listed under sync status. */
 async function addConflictCopy(
   transaction: Transaction,
-  {id, updatedAt}: SyncRecord,
+  id: string,
+  updatedAt: string,
   conflictingWork: WorkData,
 ): Promise<void> {
   const [version] = await selectData(

@@ -1,5 +1,6 @@
 import type {Catalog} from '../../catalog/Catalog';
 import {selectRecords} from '../../catalog/records/readRecords';
+import {toCanonicalJson} from '../protocol/records';
 import {type CatalogRecord, parseLosingRecord} from '../recordConversion';
 import {selectConflictsWithoutCopy} from '../storage/conflictRecords';
 
@@ -28,5 +29,9 @@ export async function listReplacedEdits({
       });
     }
   }
-  return edits;
+  // An equal value is hidden and not purged, because after a rollback it can lose again.
+  return edits.filter(
+    ({loser, winner}) =>
+      toCanonicalJson(loser.data) !== toCanonicalJson(winner?.data),
+  );
 }

@@ -137,6 +137,25 @@ export function describeConflicts(getServerUrl) {
       expect(await phone.pullPage()).toEqual(expectedPage);
     });
 
+    it('reopens a resolved conflict when its losing side is overwritten again', async () => {
+      const otherLibrary = await ProtocolClient.registerDevice(getServerUrl());
+      await otherLibrary.pushRecord(EARLIER_EDIT);
+      await phone.pushRecord(EARLIER_EDIT);
+      const {conflict} = await tablet.pushRecord(LATER_EDIT);
+      await otherLibrary.pushRecord({...conflict, purged: true, data: null});
+      const otherTablet = await otherLibrary.registerSecondDevice();
+
+      const result = await otherTablet.pushRecord({
+        ...LATER_EDIT,
+        baseRevision: 0,
+      });
+
+      expect(result.conflict).toMatchObject({
+        id: conflict.id,
+        data: conflict.data,
+      });
+    });
+
     it('leaves a resolved conflict purged when the losing push is repeated', async () => {
       await phone.pushRecord(LATER_EDIT);
       const {conflict} = await tablet.pushRecord(EARLIER_EDIT);

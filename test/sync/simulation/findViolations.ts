@@ -40,25 +40,19 @@ function findLostEdits({records, losers}, history) {
  * The exception is a photo with no copy left: the editing device had not downloaded it, the purge
  * deleted it from the others, and the rollback deleted it from the server.
  */
-async function listRecoverableStages(device, work, history) {
-  const {transport} = await device.engine.openSession();
+function listRecoverableStages(work, history) {
   const tokens = work.notes
     .split(' ')
     .filter(token => !history.isDiscarded(token));
-  const stages = [];
-  for (const stage of history.stagesAtEdits.filter(({token}) =>
-    tokens.includes(token),
-  )) {
-    if (!stage.remoteHash || (await transport.hasFile(stage.remoteHash))) {
-      stages.push(stage);
-    }
-  }
-  return stages;
+  return history.stagesAtEdits.filter(
+    ({token, remoteHash}) =>
+      tokens.includes(token) && !history.rolledBackHashes.includes(remoteHash),
+  );
 }
 
-async function listExpectedStageIds(device, work, history) {
+function listExpectedStageIds(work, history) {
   const stages = history.purgedWorkIds.has(work.id)
-    ? await listRecoverableStages(device, work, history)
+    ? listRecoverableStages(work, history)
     : history.stages.filter(({workId}) => workId === work.id);
   return stages
     .map(({id}) => id)
@@ -68,7 +62,7 @@ async function listExpectedStageIds(device, work, history) {
 async function findLostPhotos(device, {details}, history) {
   const violations = [];
   for (const {work, stages} of details) {
-    for (const stageId of await listExpectedStageIds(device, work, history)) {
+    for (const stageId of listExpectedStageIds(work, history)) {
       const stage = stages.find(({id}) => id === stageId);
       if (!stage || !(await device.files.hasFile(stage.version.rawPath))) {
         violations.push(

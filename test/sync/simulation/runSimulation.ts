@@ -140,7 +140,11 @@ async function runDevices(seed, connections) {
       restoreBackup = store.createBackup();
     }
     if (step === rollbackStep) {
+      const hashes = store.listFileHashes();
       restoreBackup();
+      history.rolledBackHashes = hashes.filter(
+        hash => !store.listFileHashes().includes(hash),
+      );
     }
     await runStep();
   }

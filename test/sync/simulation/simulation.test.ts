@@ -1,7 +1,8 @@
 import {runSimulation} from './runSimulation';
 
 // In seeds 10 and 266, the rollback loses a photo that a pending record refers to.
-it.each([0, 10, 266])(
+// In seed 642, one edit loses a conflict both before and after the rollback.
+it.each([10, 266, 642])(
   'converges without losing an edit or a photo for seed %d',
   async seed => {
     expect(await runSimulation(seed)).toEqual([]);
