@@ -5,7 +5,10 @@ export interface DetectionOptions {
   /** A working pixel is the mean of at most this number, squared, of source pixels. */
   maxSamplesPerAxis: number;
   maxLineCount: number;
-  /** Number of candidate quads whose appearance is measured. */
+  /** The search for quads starts from this many corners and sides. */
+  seedCornerCount: number;
+  seedSideCount: number;
+  /** Number of quads whose four sides are compared with each other. */
   maxCandidateCount: number;
   /** Whether the sides are fitted again on the source image. */
   isRefinementEnabled: boolean;
@@ -14,8 +17,10 @@ export interface DetectionOptions {
 export const STILL_DETECTION_OPTIONS: DetectionOptions = {
   workingPixelCount: 224 * 168,
   maxSamplesPerAxis: 4,
-  maxLineCount: 56,
-  maxCandidateCount: 1500,
+  maxLineCount: 64,
+  seedCornerCount: 400,
+  seedSideCount: 120,
+  maxCandidateCount: 100,
   isRefinementEnabled: true,
 };
 
@@ -23,6 +28,8 @@ export const LIVE_DETECTION_OPTIONS: DetectionOptions = {
   workingPixelCount: 160 * 120,
   maxSamplesPerAxis: 2,
   maxLineCount: 32,
-  maxCandidateCount: 200,
+  seedCornerCount: 120,
+  seedSideCount: 30,
+  maxCandidateCount: 30,
   isRefinementEnabled: false,
 };

@@ -1,9 +1,10 @@
 import type {Point, Size} from '../types';
-import type {WorkingImage} from './workingImage';
+import type {ColorPlanes} from './colorPlanes';
 
 export interface EdgePoint extends Point {
-  /** Direction of the gradient in radians. */
-  angle: number;
+  /** The unit vector along the gradient. */
+  directionX: number;
+  directionY: number;
   /** In 8-bit levels. */
   magnitude: number;
   /** Weight in the Hough transform, 0–1. */
@@ -12,11 +13,10 @@ export interface EdgePoint extends Point {
 
 export interface EdgeMap {
   points: EdgePoint[];
-  /** Per pixel, an index into `points` or −1. */
-  pointIndexes: Int32Array;
+  pointsByPixel: (EdgePoint | undefined)[];
 }
 
-interface Gradients {
+interface Gradients extends Size {
   gradientX: Float32Array;
   gradientY: Float32Array;
   magnitudes: Float32Array;
@@ -24,9 +24,10 @@ interface Gradients {
 
 /** Low enough for white paper on a white table. */
 const MIN_MAGNITUDE_LEVELS = 2;
-/** The magnitude at which an edge beside a smooth region has a strength of 0.5. */
-const HALF_STRENGTH_LEVELS = 6;
-const MIN_STRENGTH = 0.25;
+/** The magnitude at which an edge beside a smooth region casts half a vote. */
+const HALF_VOTE_LEVELS = 8;
+/** An edge exceeds MIN_MAGNITUDE_LEVELS by this multiple of the texture beside it. */
+const MIN_TEXTURE_RATIO = 0.5;
 const NEAR_TEXTURE_OFFSET_PX = 3;
 const FAR_TEXTURE_OFFSET_PX = 5;
 const DIRECTION_RADIUS_PX = 3;
@@ -35,56 +36,50 @@ const OCTANT_SCALE = 1.3;
 /** Halves the votes at the image border, where sides are long and clutter is frequent. */
 const CENTER_BIAS = 4;
 
-/** Stores the Sobel gradient of `plane` wherever it exceeds the gradient already stored. */
-function mergeSobelGradients(
-  plane: Float32Array,
-  {width, height}: Size,
-  gradients: Gradients,
-): void {
+/** The gradient of the plane where it is steepest: Sobel on luma, and central differences on the smoother chroma. */
+function computeGradients(image: ColorPlanes): Gradients {
   'worklet';
-  const {gradientX, gradientY, magnitudes} = gradients;
-  const minSquaredMagnitude = MIN_MAGNITUDE_LEVELS * MIN_MAGNITUDE_LEVELS;
-  for (let y = 1; y < height - 1; y++) {
-    const rowEnd = (y + 1) * width - 1;
-    for (let index = y * width + 1; index < rowEnd; index++) {
+  const {width, height, luma, blueChroma, redChroma} = image;
+  const gradientX = new Float32Array(width * height);
+  const gradientY = new Float32Array(width * height);
+  const magnitudes = new Float32Array(width * height);
+  const minEnergy = MIN_MAGNITUDE_LEVELS * MIN_MAGNITUDE_LEVELS;
+  for (let row = 1; row < height - 1; row++) {
+    const rowEnd = (row + 1) * width - 1;
+    for (let index = row * width + 1; index < rowEnd; index++) {
       const above = index - width;
       const below = index + width;
-      const diagonal = plane[below + 1] - plane[above - 1];
-      const antidiagonal = plane[above + 1] - plane[below - 1];
-      const horizontal =
-        (diagonal + antidiagonal + 2 * (plane[index + 1] - plane[index - 1])) /
-        4;
-      const vertical =
-        (diagonal - antidiagonal + 2 * (plane[below] - plane[above])) / 4;
-      const squaredMagnitude = horizontal * horizontal + vertical * vertical;
-      if (
-        squaredMagnitude >= minSquaredMagnitude &&
-        squaredMagnitude > magnitudes[index] * magnitudes[index]
-      ) {
-        magnitudes[index] = Math.sqrt(squaredMagnitude);
-        gradientX[index] = horizontal;
-        gradientY[index] = vertical;
+      const left = index - 1;
+      const right = index + 1;
+      const diagonal = luma[below + 1] - luma[above - 1];
+      const antidiagonal = luma[above + 1] - luma[below - 1];
+      let x = (diagonal + antidiagonal + 2 * (luma[right] - luma[left])) / 4;
+      let y = (diagonal - antidiagonal + 2 * (luma[below] - luma[above])) / 4;
+      const blueX = blueChroma[right] - blueChroma[left];
+      const blueY = blueChroma[below] - blueChroma[above];
+      if (blueX * blueX + blueY * blueY > x * x + y * y) {
+        x = blueX;
+        y = blueY;
+      }
+      const redX = redChroma[right] - redChroma[left];
+      const redY = redChroma[below] - redChroma[above];
+      if (redX * redX + redY * redY > x * x + y * y) {
+        x = redX;
+        y = redY;
+      }
+      const energy = x * x + y * y;
+      if (energy >= minEnergy) {
+        gradientX[index] = x;
+        gradientY[index] = y;
+        magnitudes[index] = Math.sqrt(energy);
       }
     }
   }
+  return {width, height, gradientX, gradientY, magnitudes};
 }
 
-function computeGradients(image: WorkingImage): Gradients {
-  'worklet';
-  const pixelCount = image.width * image.height;
-  const gradients = {
-    gradientX: new Float32Array(pixelCount),
-    gradientY: new Float32Array(pixelCount),
-    magnitudes: new Float32Array(pixelCount),
-  };
-  mergeSobelGradients(image.luma, image, gradients);
-  mergeSobelGradients(image.blueChroma, image, gradients);
-  mergeSobelGradients(image.redChroma, image, gradients);
-  return gradients;
-}
-
-/** 0–1. An outline is smooth on at least one side, whereas text and fabric are textured on both. */
-function getEdgeStrength(
+/** Measured on the smoother side: an outline has one, whereas text and fabric are textured on both. */
+function measureTexture(
   magnitudes: Float32Array,
   index: number,
   normalStride: number,
@@ -93,23 +88,15 @@ function getEdgeStrength(
   const near = NEAR_TEXTURE_OFFSET_PX * normalStride;
   const far = FAR_TEXTURE_OFFSET_PX * normalStride;
   // A read outside the image gives NaN, which counts as smooth.
-  const texture = Math.min(
-    magnitudes[index - near] + magnitudes[index - far] || 0,
-    magnitudes[index + near] + magnitudes[index + far] || 0,
-  );
-  return (
-    magnitudes[index] / (magnitudes[index] + HALF_STRENGTH_LEVELS + texture)
-  );
+  const before = magnitudes[index - near] + magnitudes[index - far] || 0;
+  const after = magnitudes[index + near] + magnitudes[index + far] || 0;
+  return before < after ? before : after;
 }
 
 /** Sums the gradient along the edge, which stabilizes its direction on carved frames. */
-function getSmoothedAngle(
-  gradients: Gradients,
-  index: number,
-  width: number,
-): number {
+function getSmoothedDirection(gradients: Gradients, index: number): Point {
   'worklet';
-  const {gradientX, gradientY, magnitudes} = gradients;
+  const {width, gradientX, gradientY, magnitudes} = gradients;
   const scale = OCTANT_SCALE / magnitudes[index];
   const tangentStride =
     Math.round(gradientX[index] * scale) * width -
@@ -117,27 +104,55 @@ function getSmoothedAngle(
   let sumX = 0;
   let sumY = 0;
   for (let step = -DIRECTION_RADIUS_PX; step <= DIRECTION_RADIUS_PX; step++) {
-    sumX += gradientX[index + step * tangentStride] || 0;
-    sumY += gradientY[index + step * tangentStride] || 0;
+    const neighbor = index + step * tangentStride;
+    sumX += gradientX[neighbor] || 0;
+    sumY += gradientY[neighbor] || 0;
   }
-  return Math.atan2(sumY, sumX);
+  const length = Math.sqrt(sumX * sumX + sumY * sumY) || 1;
+  return {x: sumX / length, y: sumY / length};
 }
 
-function getCenterWeight(size: Size, x: number, y: number): number {
+function createEdgePoint(
+  gradients: Gradients,
+  index: number,
+  normalStride: number,
+  texture: number,
+): EdgePoint {
   'worklet';
-  const offsetX = x / size.width - 0.5;
-  const offsetY = y / size.height - 0.5;
-  return 1 / (1 + CENTER_BIAS * (offsetX * offsetX + offsetY * offsetY));
+  const {width, height, magnitudes} = gradients;
+  const magnitude = magnitudes[index];
+  const before = magnitudes[index - normalStride];
+  const after = magnitudes[index + normalStride];
+  // The vertex of the parabola through the three magnitudes.
+  const shift = (after - before) / (2 * (2 * magnitude - before - after));
+  const x = (index % width) + (normalStride === 1 ? shift : 0);
+  const y = ((index / width) | 0) + (normalStride === 1 ? 0 : shift);
+  const direction = getSmoothedDirection(gradients, index);
+  const offsetX = x / width - 0.5;
+  const offsetY = y / height - 0.5;
+  const strength = magnitude / (magnitude + HALF_VOTE_LEVELS + texture);
+  const vote =
+    strength / (1 + CENTER_BIAS * (offsetX * offsetX + offsetY * offsetY));
+  return {
+    x,
+    y,
+    directionX: direction.x,
+    directionY: direction.y,
+    magnitude,
+    vote,
+  };
 }
 
 /** Finds the pixels where the gradient magnitude is a local maximum across the edge. */
-export function findEdges(image: WorkingImage): EdgeMap {
+export function findEdges(image: ColorPlanes): EdgeMap {
   'worklet';
   const {width, height} = image;
   const gradients = computeGradients(image);
   const {gradientX, gradientY, magnitudes} = gradients;
   const points: EdgePoint[] = [];
-  const pointIndexes = new Int32Array(width * height).fill(-1);
+  const pointsByPixel = new Array<EdgePoint | undefined>(width * height).fill(
+    undefined,
+  );
   const endIndex = width * (height - 1);
 
   for (let index = width; index < endIndex; index++) {
@@ -145,23 +160,21 @@ export function findEdges(image: WorkingImage): EdgeMap {
     if (magnitude === 0) {
       continue;
     }
-    const normalStride =
-      Math.abs(gradientX[index]) > Math.abs(gradientY[index]) ? 1 : width;
+    const x = gradientX[index];
+    const y = gradientY[index];
+    const normalStride = x * x > y * y ? 1 : width;
     if (
       magnitude < magnitudes[index - normalStride] ||
       magnitude <= magnitudes[index + normalStride]
     ) {
       continue;
     }
-    const strength = getEdgeStrength(magnitudes, index, normalStride);
-    if (strength >= MIN_STRENGTH) {
-      const x = index % width;
-      const y = (index - x) / width;
-      const angle = getSmoothedAngle(gradients, index, width);
-      const vote = strength * getCenterWeight(image, x, y);
-      pointIndexes[index] = points.length;
-      points.push({x, y, angle, magnitude, vote});
+    const texture = measureTexture(magnitudes, index, normalStride);
+    if (magnitude >= MIN_MAGNITUDE_LEVELS + MIN_TEXTURE_RATIO * texture) {
+      const point = createEdgePoint(gradients, index, normalStride, texture);
+      pointsByPixel[index] = point;
+      points.push(point);
     }
   }
-  return {points, pointIndexes};
+  return {points, pointsByPixel};
 }

@@ -1,60 +1,67 @@
-import type {Point, Size} from '../types';
+import type {Size} from '../types';
 import type {EdgePoint} from './findEdges';
 import {fitLine, type Line} from './lineGeometry';
-import {getMedian} from './statistics';
+import {getMean} from './statistics';
 
-/** The normal points along the gradient. `center` and `magnitude` are medians over the line's edge points. */
+/** The normal points along the gradient. */
 export interface EdgeLine extends Line {
-  center: Point;
+  /** The geometric mean of the magnitudes of the line's edge points. */
   magnitude: number;
 }
 
 interface HoughSpace {
-  /** One row per angle bin and one column per pixel of distance from the origin. */
+  /** One row per angle bin and one column per pixel of distance. A line's votes lie in two adjacent cells. */
   votes: Float32Array;
   rowLength: number;
   /** The column of distance 0. */
   zeroColumn: number;
   cosines: number[];
   sines: number[];
-  /** Indexes of the cells that have reached MIN_VOTES. */
-  peakCells: number[];
-  /** Per angle bin, the points that belong to no line yet. */
+  /** Indexes of the cells that have reached MIN_CELL_VOTES. */
+  activeCells: number[];
+  /** Per angle bin. */
   pointsByBin: EdgePoint[][];
+  /** The points that already belong to a line. */
+  assignedPoints: Set<EdgePoint>;
 }
 
 /** The bins span 360°, so the two opposite edges of a thin frame vote separately. */
 const ANGLE_BIN_COUNT = 180;
 const BIN_RADIANS = (2 * Math.PI) / ANGLE_BIN_COUNT;
 const VOTE_RADIUS_BINS = 2;
-const INLIER_RADIUS_BINS = 7;
+const INLIER_RADIUS_BINS = 6;
 const INLIER_DISTANCE_PX = 1.5;
 /** Bounds how far a fitted line moves from its Hough cell. */
 const NEIGHBOR_DISTANCE_PX = 4.5;
 const MIN_INLIER_COUNT = 5;
-const MIN_VOTES = 5;
+const MIN_CELL_VOTES = 1.5;
+/** Peaks are taken in passes with these thresholds, which keeps the list of cells to scan short. */
+const PASS_MIN_VOTES = [16, 8, 5, 3];
 
 function getAngleBin(point: EdgePoint): number {
   'worklet';
+  const radians = Math.atan2(point.directionY, point.directionX);
   return (
-    ((point.angle / BIN_RADIANS + ANGLE_BIN_COUNT + 0.5) | 0) % ANGLE_BIN_COUNT
+    ((radians / BIN_RADIANS + ANGLE_BIN_COUNT + 0.5) | 0) % ANGLE_BIN_COUNT
   );
 }
 
-function addVotes(space: HoughSpace, point: EdgePoint, vote: number): void {
+function addVotes(
+  space: HoughSpace,
+  point: EdgePoint,
+  centerBin: number,
+  vote: number,
+): void {
   'worklet';
   const {votes, rowLength, zeroColumn, cosines, sines} = space;
   const {x, y} = point;
-  const centerBin = getAngleBin(point) + ANGLE_BIN_COUNT;
   for (let step = -VOTE_RADIUS_BINS; step <= VOTE_RADIUS_BINS; step++) {
-    const bin = (centerBin + step) % ANGLE_BIN_COUNT;
-    const firstCell =
+    const bin = (centerBin + step + ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT;
+    const cell =
       bin * rowLength + ((x * cosines[bin] + y * sines[bin] + zeroColumn) | 0);
-    for (let cell = firstCell; cell <= firstCell + 1; cell++) {
-      const total = (votes[cell] += vote);
-      if (total >= MIN_VOTES && total - vote < MIN_VOTES) {
-        space.peakCells.push(cell);
-      }
+    const total = (votes[cell] += vote);
+    if (total >= MIN_CELL_VOTES && total - vote < MIN_CELL_VOTES) {
+      space.activeCells.push(cell);
     }
   }
 }
@@ -73,26 +80,45 @@ function createHoughSpace(points: EdgePoint[], size: Size): HoughSpace {
     zeroColumn,
     cosines: angles.map(Math.cos),
     sines: angles.map(Math.sin),
-    peakCells: [],
+    activeCells: [],
     pointsByBin: angles.map(() => []),
+    assignedPoints: new Set(),
   };
   for (const point of points) {
-    space.pointsByBin[getAngleBin(point)].push(point);
-    addVotes(space, point, point.vote);
+    const bin = getAngleBin(point);
+    space.pointsByBin[bin].push(point);
+    addVotes(space, point, bin, point.vote);
   }
   return space;
 }
 
-/** Returns −1 when no cell has more than MIN_VOTES. */
-function findPeakCell({votes, peakCells}: HoughSpace): number {
+function findStrongCells(
+  {votes, activeCells}: HoughSpace,
+  minVotes: number,
+): number[] {
   'worklet';
-  const cellCount = peakCells.length;
-  let peakCell = -1;
-  let peakVotes = MIN_VOTES;
-  for (let index = 0; index < cellCount; index++) {
-    if (votes[peakCells[index]] > peakVotes) {
-      peakCell = peakCells[index];
-      peakVotes = votes[peakCell];
+  const cells: number[] = [];
+  for (const cell of activeCells) {
+    if (votes[cell] + votes[cell + 1] > minVotes) {
+      cells.push(cell);
+    }
+  }
+  return cells;
+}
+
+function findPeakCell(
+  {votes}: HoughSpace,
+  cells: number[],
+  minVotes: number,
+): number | null {
+  'worklet';
+  let peakCell: number | null = null;
+  let peakVotes = minVotes;
+  for (const cell of cells) {
+    const lineVotes = votes[cell] + votes[cell + 1];
+    if (lineVotes > peakVotes) {
+      peakCell = cell;
+      peakVotes = lineVotes;
     }
   }
   return peakCell;
@@ -106,8 +132,7 @@ function selectInliers(
   'worklet';
   const {normalX, normalY, distance} = line;
   const inliers: EdgePoint[] = [];
-  for (let index = 0; index < points.length; index++) {
-    const point = points[index];
+  for (const point of points) {
     const offset = point.x * normalX + point.y * normalY - distance;
     if (offset <= maxDistancePx && offset >= -maxDistancePx) {
       inliers.push(point);
@@ -122,13 +147,19 @@ function findLinePoints(
   cellLine: Line,
 ): EdgePoint[] {
   'worklet';
-  let neighbors: EdgePoint[] = [];
+  const neighbors: EdgePoint[] = [];
   for (let step = -INLIER_RADIUS_BINS; step <= INLIER_RADIUS_BINS; step++) {
     const binPoints =
       space.pointsByBin[(bin + step + ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT];
-    neighbors = neighbors.concat(
-      selectInliers(binPoints, cellLine, NEIGHBOR_DISTANCE_PX),
-    );
+    for (const point of selectInliers(
+      binPoints,
+      cellLine,
+      NEIGHBOR_DISTANCE_PX,
+    )) {
+      if (!space.assignedPoints.has(point)) {
+        neighbors.push(point);
+      }
+    }
   }
   const cellInliers = selectInliers(neighbors, cellLine, INLIER_DISTANCE_PX);
   return selectInliers(
@@ -138,27 +169,32 @@ function findLinePoints(
   );
 }
 
-function removePoints(space: HoughSpace, points: EdgePoint[]): void {
+/** Fits a line to the points of a peak and removes their votes, which prevents duplicates. */
+function extractLine(space: HoughSpace, cell: number): EdgeLine | null {
   'worklet';
-  for (const point of points) {
-    const binPoints = space.pointsByBin[getAngleBin(point)];
-    binPoints.splice(binPoints.indexOf(point), 1);
-    addVotes(space, point, -point.vote);
-  }
-}
-
-function createEdgeLine(points: EdgePoint[], cellLine: Line): EdgeLine {
-  'worklet';
-  const {normalX, normalY, distance} = fitLine(points, cellLine);
-  const center = {
-    x: getMedian(points.map(point => point.x)),
-    y: getMedian(points.map(point => point.y)),
+  space.votes.fill(0, cell, cell + 2);
+  const bin = Math.floor(cell / space.rowLength);
+  const cellLine = {
+    normalX: space.cosines[bin],
+    normalY: space.sines[bin],
+    distance: (cell % space.rowLength) + 1 - space.zeroColumn,
   };
-  const magnitude = getMedian(points.map(point => point.magnitude));
-  return {normalX, normalY, distance, center, magnitude};
+  const points = findLinePoints(space, bin, cellLine);
+  if (points.length < MIN_INLIER_COUNT) {
+    return null;
+  }
+  for (const point of points) {
+    space.assignedPoints.add(point);
+    addVotes(space, point, getAngleBin(point), -point.vote);
+  }
+  const {normalX, normalY, distance} = fitLine(points, cellLine);
+  const magnitude = Math.exp(
+    getMean(points.map(point => Math.log(point.magnitude))),
+  );
+  return {normalX, normalY, distance, magnitude};
 }
 
-/** Gradient-directed Hough transform, strongest line first. Removing the votes of each line prevents duplicates. */
+/** Gradient-directed Hough transform. Returns the strongest line first. */
 export function findLines(
   points: EdgePoint[],
   size: Size,
@@ -167,22 +203,18 @@ export function findLines(
   'worklet';
   const space = createHoughSpace(points, size);
   const lines: EdgeLine[] = [];
-  while (lines.length < maxLineCount) {
-    const cell = findPeakCell(space);
-    if (cell < 0) {
-      break;
-    }
-    space.votes[cell] = 0;
-    const bin = Math.floor(cell / space.rowLength);
-    const cellLine = {
-      normalX: space.cosines[bin],
-      normalY: space.sines[bin],
-      distance: (cell % space.rowLength) - space.zeroColumn,
-    };
-    const linePoints = findLinePoints(space, bin, cellLine);
-    if (linePoints.length >= MIN_INLIER_COUNT) {
-      removePoints(space, linePoints);
-      lines.push(createEdgeLine(linePoints, cellLine));
+  for (const minVotes of PASS_MIN_VOTES) {
+    const cells = findStrongCells(space, minVotes);
+    let cell = findPeakCell(space, cells, minVotes);
+    while (cell !== null) {
+      const line = extractLine(space, cell);
+      if (line) {
+        lines.push(line);
+      }
+      if (lines.length === maxLineCount) {
+        return lines;
+      }
+      cell = findPeakCell(space, cells, minVotes);
     }
   }
   return lines;

@@ -114,11 +114,3 @@ export function getQuadArea(quad: Quad): number {
     2
   );
 }
-
-/** Shifts the cyclic order so that the corner with the smallest x + y is first. */
-export function orderFromTopLeft(quad: Quad): Quad {
-  'worklet';
-  const sums = quad.map(corner => corner.x + corner.y);
-  const firstIndex = sums.indexOf(Math.min(...sums));
-  return createQuad(index => quad[(firstIndex + index) % 4]);
-}

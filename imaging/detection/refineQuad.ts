@@ -1,83 +1,105 @@
-import type {Point, Quad, RgbaImage} from '../types';
+import type {Quad} from '../types';
+import {getColorDistance, getShadowLikelihood} from './colorPlanes';
+import {intersectSides, type Line} from './lineGeometry';
 import {
-  createLine,
-  findCollinearPoints,
-  fitLine,
-  intersectSides,
-  type Line,
-} from './lineGeometry';
-import {getImageScale, getPixelIndex} from './pixelCoordinates';
+  findStripEdges,
+  getEdgeCells,
+  getEdgeLine,
+  sampleStrip,
+  type SideStrip,
+  type StripEdge,
+} from './sideStrip';
+import type {SourceImage} from './sourceImage';
+import {getMean, saturateValue} from './statistics';
 
-/** Fraction of the image scale. */
-const SEARCH_RADIUS_FRACTION = 0.006;
-const SEARCH_RADIUS_STEPS = 10;
-const INLIER_RADIUS_STEPS = 2;
-const PROFILE_COUNT = 32;
-const MIN_INLIER_FRACTION = 0.7;
-/** Fraction of its strength that an edge loses at the search radius. */
-const SHIFT_PENALTY = 0.7;
-
-function getBrightness(image: RgbaImage, x: number, y: number): number {
-  'worklet';
-  const offset = 4 * getPixelIndex(image, x, y);
-  return image.data[offset] + image.data[offset + 1] + image.data[offset + 2];
+/** An edge, with measures of the band just inside it. */
+interface MeasuredEdge {
+  line: Line;
+  luma: number;
+  /** Likelihood (0–1) that the band is the outside surface in shadow. */
+  shadow: number;
 }
 
-function findStrongestEdge(
-  image: RgbaImage,
-  center: Point,
-  step: Point,
-): Point {
-  'worklet';
-  let bestPoint = center;
-  let bestScore = 0;
-  for (
-    let shift = -SEARCH_RADIUS_STEPS;
-    shift <= SEARCH_RADIUS_STEPS;
-    shift++
-  ) {
-    const x = center.x + shift * step.x;
-    const y = center.y + shift * step.y;
-    const derivative =
-      getBrightness(image, x + step.x, y + step.y) -
-      getBrightness(image, x - step.x, y - step.y);
-    const score =
-      Math.abs(derivative) *
-      (1 - (SHIFT_PENALTY * Math.abs(shift)) / SEARCH_RADIUS_STEPS);
-    if (score > bestScore) {
-      bestScore = score;
-      bestPoint = {x, y};
-    }
-  }
-  return bestPoint;
+/** The edge at a side of the quad, and the next one further inside. */
+interface SideEdges {
+  outer: MeasuredEdge;
+  inner: MeasuredEdge | undefined;
 }
 
-function refineSide(image: RgbaImage, start: Point, end: Point): Line {
+/** A bent or hidden side has no straight edge and stays where it is. */
+const UNMOVED_EDGE: StripEdge = {shift: 0, slope: 0, strength: 0};
+/** About one working pixel. */
+const MAX_SNAP_COLUMNS = 4;
+/** Colors are read this far from an edge, beyond its blur. */
+const COLOR_OFFSET_COLUMNS = 2;
+/** The color change along a band at which its shadow likelihood halves. */
+const HALF_BAND_TEXTURE_LEVELS = 12;
+const MIN_INNER_STRENGTH_RATIO = 0.6;
+/** How much more a band must resemble a shadow than the opposite band does. */
+const MIN_SHADOW_EXCESS = 0.4;
+
+function measureEdge(strip: SideStrip, edge: StripEdge): MeasuredEdge {
   'worklet';
-  const line = createLine(start, end);
-  const stepPx =
-    (SEARCH_RADIUS_FRACTION * getImageScale(image)) / SEARCH_RADIUS_STEPS;
-  const step = {x: line.normalX * stepPx, y: line.normalY * stepPx};
-  const edgePoints = Array.from({length: PROFILE_COUNT}, (_, index) => {
-    const fraction = (index + 1) / (PROFILE_COUNT + 1);
-    const center = {
-      x: start.x + fraction * (end.x - start.x),
-      y: start.y + fraction * (end.y - start.y),
-    };
-    return findStrongestEdge(image, center, step);
+  const {planes} = strip;
+  const cells = getEdgeCells(edge.shift + COLOR_OFFSET_COLUMNS, edge.slope);
+  const shadows = cells.slice(1).map((cell, index) => {
+    const texture = getColorDistance(planes, cell, cells[index]);
+    const smoothness = 1 - saturateValue(texture, HALF_BAND_TEXTURE_LEVELS);
+    const outerCell = cell - 2 * COLOR_OFFSET_COLUMNS;
+    return smoothness * getShadowLikelihood(planes, cell, outerCell);
   });
-  const inliers = findCollinearPoints(edgePoints, INLIER_RADIUS_STEPS * stepPx);
-  return inliers.length < MIN_INLIER_FRACTION * PROFILE_COUNT
-    ? line
-    : fitLine(inliers, line);
+  return {
+    line: getEdgeLine(strip, edge),
+    luma: getMean(cells.map(cell => planes.luma[cell])),
+    shadow: getMean(shadows),
+  };
 }
 
-/** Fits the sides of `quad`, in pixels of `image`, to the nearest edges. A bent or hidden side keeps its line. */
-export function refineQuad(image: RgbaImage, quad: Quad): Quad {
+function findSideEdges(strip: SideStrip): SideEdges {
   'worklet';
-  return intersectSides(
-    quad.map((corner, index) =>
-      refineSide(image, corner, quad[(index + 1) % 4]),
-    ),
+  const edges = findStripEdges(strip);
+  const outer = edges
+    .filter(edge => Math.abs(edge.shift) <= MAX_SNAP_COLUMNS)
+    .reduce(
+      (best, edge) => (edge.strength > best.strength ? edge : best),
+      UNMOVED_EDGE,
+    );
+  const inner = edges.find(
+    edge =>
+      edge.shift > outer.shift + COLOR_OFFSET_COLUMNS &&
+      edge.strength >= MIN_INNER_STRENGTH_RATIO * outer.strength,
   );
+  return {
+    outer: measureEdge(strip, outer),
+    inner: inner && measureEdge(strip, inner),
+  };
+}
+
+/** Skips a band that resembles a shadow, if the side then looks more like the opposite side. */
+function selectEdge(
+  {outer, inner}: SideEdges,
+  opposite: MeasuredEdge,
+): MeasuredEdge {
+  'worklet';
+  const isShadow =
+    inner !== undefined &&
+    outer.shadow - opposite.shadow >= MIN_SHADOW_EXCESS &&
+    Math.abs(inner.luma - opposite.luma) < Math.abs(outer.luma - opposite.luma);
+  return isShadow ? inner : outer;
+}
+
+/** Moves each side of `quad`, in pixels of `source`, onto the nearest straight edge and past a narrow shadow. */
+export function refineQuad(source: SourceImage, quad: Quad): Quad {
+  'worklet';
+  const [top, right, bottom, left] = quad.map((corner, index) =>
+    findSideEdges(sampleStrip(source, corner, quad[(index + 1) % 4])),
+  );
+  // Light comes from above, so the top side has no shadow.
+  const edges = [
+    top.outer,
+    selectEdge(right, left.outer),
+    selectEdge(bottom, top.outer),
+    selectEdge(left, right.outer),
+  ];
+  return intersectSides(edges.map(edge => edge.line));
 }

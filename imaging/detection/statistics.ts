@@ -10,17 +10,37 @@ export function clampValue(
   return value > maximum ? maximum : value;
 }
 
-export function getSum(values: number[]): number {
-  'worklet';
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function getMean(values: number[]): number {
   'worklet';
-  return getSum(values) / values.length;
+  let sum = 0;
+  for (const value of values) {
+    sum += value;
+  }
+  return sum / values.length;
 }
 
-export function getMedian(values: number[]): number {
+export function getRange(values: number[]): number {
   'worklet';
-  return new Float32Array(values).sort()[values.length >> 1];
+  return Math.max(...values) - Math.min(...values);
+}
+
+/** Maps 0 to 0, `halfValue` to 0.5 and large values to 1. */
+export function saturateValue(value: number, halfValue: number): number {
+  'worklet';
+  return value / (value + halfValue);
+}
+
+/** The `count` items with the lowest cost, in no particular order. */
+export function selectLowest<Item>(
+  items: Item[],
+  count: number,
+  getCost: (item: Item) => number,
+): Item[] {
+  'worklet';
+  const costs = items.map(getCost);
+  // Hermes sorts a typed array several times faster than it sorts with a comparator.
+  const maxCost = new Float64Array(costs).sort()[count - 1] ?? Infinity;
+  const lowerItems = items.filter((_, index) => costs[index] < maxCost);
+  const tiedItems = items.filter((_, index) => costs[index] === maxCost);
+  return lowerItems.concat(tiedItems).slice(0, count);
 }
