@@ -1,5 +1,5 @@
 import type {ComponentProps, ReactElement} from 'react';
-import {BackHandler} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {
   Navigation,
   OptionsModalPresentationStyle,
@@ -26,6 +26,16 @@ const DEFAULT_OPTIONS: Options = {
   },
 };
 
+/** Android reads `animate`, although the library's types omit it. */
+const MENU_CLOSED_WITHOUT_ANIMATION = {visible: false, animate: false};
+
+let menuRootCount = 0;
+
+/** Differs per root, because the library deletes the props of an ID when the previous component with that ID unmounts. */
+function getMenuId(): string {
+  return `Menu${menuRootCount}`;
+}
+
 function getAppearanceOptions({
   backgroundColor,
   isDark,
@@ -43,10 +53,11 @@ function getAppearanceOptions({
 
 function createLayout(
   {name, props, appearance}: ScreenRequest,
-  options?: Options,
+  {id, options}: {id?: string; options?: Options} = {},
 ): Layout<object> {
   return {
     component: {
+      id,
       name,
       passProps: props,
       options: {...getAppearanceOptions(appearance), ...options},
@@ -81,11 +92,12 @@ export const screenNavigator: Navigator = {
   showSingleRoot: screen =>
     setRootLayout({stack: {children: [createLayout(screen)]}}),
 
-  showMenuRoot: (screen, menu) =>
-    setRootLayout({
+  showMenuRoot(screen, menu) {
+    menuRootCount++;
+    return setRootLayout({
       sideMenu: {
         center: {stack: {id: MAIN_STACK_ID, children: [createLayout(screen)]}},
-        left: createLayout(menu),
+        left: createLayout(menu, {id: getMenuId()}),
         options: {
           sideMenu: {
             left: {width: MENU_WIDTH_PT, openMode: 'aboveContent'},
@@ -93,7 +105,8 @@ export const screenNavigator: Navigator = {
           },
         },
       },
-    }),
+    });
+  },
 
   async showSection(screen) {
     await Navigation.setStackRoot(MAIN_STACK_ID, [createLayout(screen)]);
@@ -104,10 +117,11 @@ export const screenNavigator: Navigator = {
   },
 
   async pushScreen(componentId, screen) {
-    // The menu's edge swipe would compete with the back swipe.
     await Navigation.push(
-      componentId,
-      createLayout(screen, {sideMenu: {left: {enabled: false}}}),
+      // The menu is in no stack, and a push onto it would never settle.
+      componentId === getMenuId() ? MAIN_STACK_ID : componentId,
+      // The menu's edge swipe would compete with the back swipe.
+      createLayout(screen, {options: {sideMenu: {left: {enabled: false}}}}),
     );
   },
 
@@ -116,6 +130,13 @@ export const screenNavigator: Navigator = {
   },
 
   async showModal(screen) {
+    if (Platform.OS === 'android') {
+      // A modal suspends the menu's closing animation. When it is dismissed, the
+      // menu would still count as open, and receive the stack's componentDidAppear.
+      Navigation.mergeOptions(MAIN_STACK_ID, {
+        sideMenu: {left: MENU_CLOSED_WITHOUT_ANIMATION},
+      });
+    }
     await Navigation.showModal({stack: {children: [createLayout(screen)]}});
   },
 
