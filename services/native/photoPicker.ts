@@ -85,6 +85,8 @@ export const photoPicker: PhotoPicker = {
       // Any lower quality makes the picker encode the pixels again.
       quality: 1,
       assetRepresentationMode: 'compatible',
+      // Under the default page sheet, iOS keeps Capture visible, so auto-capture could fire.
+      presentationStyle: 'fullScreen',
     });
     if (response.didCancel) {
       return {status: 'cancelled'};
