@@ -3,6 +3,7 @@ export interface WorkerRuntime {
   /**
    * Runs `task` in another JavaScript runtime. It and every function that it calls
    * need the `'worklet'` directive. Arguments and the result are copied.
+   * A task can run more than once, so it must have no side effects.
    */
   runTask<Arguments extends unknown[], Result>(
     task: (...taskArguments: Arguments) => Result,
