@@ -52,6 +52,14 @@ beforeEach(() => {
   Images.loadFromFileAsync.mockResolvedValue(createImage('/tmp/converted.jpg'));
 });
 
+it('covers the screen, which stops the camera under it', async () => {
+  await pickAssets();
+
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(
+    expect.objectContaining({presentationStyle: 'fullScreen'}),
+  );
+});
+
 describe('picker responses', () => {
   it.each([
     [{didCancel: true}, 'cancelled'],
