@@ -3,11 +3,11 @@ import type {DocumentWork} from '../../studio/documents/types';
 
 const LANDSCAPE_IMAGE = {id: 'landscape', widthPx: 400, heightPx: 300};
 
-export function repeatText(text: string, length: number) {
+function repeatText(text: string, length: number) {
   return text.repeat(Math.ceil(length / text.length)).slice(0, length);
 }
 
-export function createPhotos(captions: string[]) {
+function createPhotos(captions: string[]) {
   return captions.map(caption => ({
     image: LANDSCAPE_IMAGE,
     caption,

@@ -172,10 +172,12 @@ describe('booklet', () => {
     await pressControl('Cover and text');
     await fillField('Statement (optional)', 'I paint water.');
 
+    await pressControl('Page order');
     await pressControl('Change works');
     await pressControl(/^Iris/);
     await pressControl('Continue with 1 work');
     await findText('1 work');
+    await pressControl('Cover and text');
 
     expect(
       getVisibleScreen().getByDisplayValue('I paint water.'),
