@@ -69,6 +69,7 @@ Object.assign(expoModules, {
     SealedData: class {},
   }),
   ExpoFetchModule: createExpoModule({NativeResponse: class {}}),
+  ExpoKeepAwake: createExpoModule(),
   ExpoLightSensor: createExpoModule(),
   ExpoNetwork: createExpoModule({
     getNetworkStateAsync: async () => ({type: 'WIFI'}),

@@ -9,6 +9,7 @@ import {createTestCameraSimulator} from '../../../test/createTestCameraSimulator
 import {createIsolatedRuntime} from '../../../test/worklets/createIsolatedRuntime';
 import {camera} from './camera';
 
+jest.mock('expo-keep-awake', () => ({useKeepAwake: () => {}}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
   CommonResolutions: {},

@@ -1,3 +1,4 @@
+import {useKeepAwake} from 'expo-keep-awake';
 import type {ReactElement} from 'react';
 import {
   getAllCameraDevices,
@@ -13,6 +14,8 @@ async function getLenses(): Promise<CameraLens[]> {
 }
 
 function CameraView(props: CameraViewProps): ReactElement {
+  // During a batch on a tripod, nobody touches the display for minutes.
+  useKeepAwake();
   return <DeviceView key={props.lens.deviceId} {...props} />;
 }
 
