@@ -1,9 +1,9 @@
 import type {Point, RotationDegrees} from '../imaging/types';
 import type {Vector3} from '../services/MotionSensors';
 
-export const LEVEL_TOLERANCE_DEGREES = 1;
+const LEVEL_TOLERANCE_DEGREES = 1;
 
-export type LevelSurface = 'wall' | 'table' | 'easel';
+type LevelSurface = 'wall' | 'table' | 'easel';
 
 export interface Level {
   surface: LevelSurface;

@@ -43,7 +43,7 @@ export class CameraSimulator {
   private readonly frameListeners = new Set<FrameListener>();
   private readonly motionListeners = new Set<MotionListener>();
 
-  constructor(private readonly options: SimulatorOptions) {}
+  constructor(readonly options: SimulatorOptions) {}
 
   /** Calls `listener` when `scene` or `shot` changes. */
   readonly subscribe = (listener: () => void): (() => void) =>

@@ -30,7 +30,7 @@ const FIELD: Size = {width: 300, height: 400};
 const FOCAL_LENGTH = 300;
 const SURFACE_TILE_SIZE = 640;
 const FULL_SHAKE_SHIFT = 10;
-const FULL_SHAKE_BLUR_SIGMA = 2.5;
+const FULL_SHAKE_BLUR_SIGMA = 4.2;
 /** A camera's metering leaves headroom above white paper. */
 const WHITE_LEVEL = 0.94;
 

@@ -31,7 +31,7 @@ interface CameraScreenProps {
   resumedBatchId: string | undefined;
   mainLens: CameraLens;
   lenses: CameraLens[];
-  onImport: () => void;
+  onImport: () => Promise<void>;
 }
 
 export function CameraScreen({
@@ -56,6 +56,7 @@ export function CameraScreen({
   const [failureDescription, setFailureDescription] = useState<string | null>(
     null,
   );
+  const [isImporting, setIsImporting] = useState(false);
   const controller =
     cameraState.status === 'running' ? cameraState.controller : null;
 
@@ -83,10 +84,20 @@ export function CameraScreen({
     shutter.takePhoto();
   }
 
+  /** On iOS the camera keeps running behind the system's photo picker. */
+  function importPhotos(): void {
+    setIsImporting(true);
+    onImport().finally(() => setIsImporting(false));
+  }
+
   const canTakePhoto =
     controller !== null && !shutter.isBusy && !batch.isOpeningReview;
   const isAutoCaptureArmed =
-    autoCapture && canTakePhoto && !isBehindSheet && !eyedropper.isActive;
+    autoCapture &&
+    canTakePhoto &&
+    !isBehindSheet &&
+    !isImporting &&
+    !eyedropper.isActive;
   useAutoCapture(isAutoCaptureArmed, takePhoto);
 
   return (
@@ -140,7 +151,7 @@ export function CameraScreen({
               variant="surface"
               accessibilityLabel={intl.formatMessage(messages.importPhotos)}
               isDisabled={shutter.isBusy}
-              onPress={onImport}
+              onPress={importPhotos}
               style={styles.importButton}
             />
           </View>

@@ -53,7 +53,7 @@ export const messages = {
   },
   temperature: {
     id: 'capture.temperature',
-    defaultMessage: '{whiteTemp, number} K',
+    defaultMessage: '{whiteTemp, number, ::@@@} K',
   },
   nextWork: {id: 'capture.nextWork', defaultMessage: 'Ready for the next work'},
   histogram: {id: 'capture.histogram', defaultMessage: 'Histogram'},
@@ -251,7 +251,7 @@ export const messages = {
   whiteBalanceValue: {
     id: 'capture.whiteBalanceValue',
     defaultMessage:
-      '{whiteTemp, number} K, tint {whiteTint, number, ::sign-except-zero}',
+      '{whiteTemp, number, ::@@@} K, tint {whiteTint, number, ::sign-except-zero}',
   },
   whiteBalanceAutomatic: {
     id: 'capture.whiteBalanceAutomatic',

@@ -70,7 +70,9 @@ export function useEyedropper(controller: CameraController | null): Eyedropper {
 
   function resetWhiteBalance(): void {
     dispatch(setSessionWhiteBalance(null));
-    controller?.unlockWhiteBalance().catch(showError);
+    controller?.unlockWhiteBalance().catch(() => {
+      // The next sample or a stopping camera has replaced this request.
+    });
   }
 
   useGuidanceListener(({analysis}) => {

@@ -17,7 +17,7 @@ export function createCaptureStandIns({
   const simulator = new CameraSimulator({
     readImage,
     frameSize: {width: 240, height: 320},
-    photoSize: {width: 1200, height: 1600},
+    photoSize: {width: 960, height: 1280},
   });
   setInterval(
     () => simulator.emitSamples(clock.getTimeMs()),

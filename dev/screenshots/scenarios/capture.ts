@@ -12,13 +12,25 @@ async function setControls(
   }
 }
 
+/** Turns auto-capture on, and holds the page's clock at 70% of the countdown for a screenshot. */
+async function showCountdown(session: ScreenshotSession): Promise<void> {
+  const {clock} = session.page;
+  const startTimeMs = Date.now();
+  await clock.setFixedTime(startTimeMs);
+  await session.pressControl('Auto-capture');
+  await session.saveScreenshot('capture', 'locked');
+  await clock.setFixedTime(startTimeMs + 700);
+  await session.saveScreenshot('capture', 'countdown');
+  await clock.setSystemTime(Date.now());
+}
+
 export async function showGuidance(session: ScreenshotSession): Promise<void> {
   await session.openEmptyLibrary();
   await setControls(session, {Tilt: 3.2, Glare: 0.4});
   await session.pressControl('Capture');
   await session.pressControl('Capture settings');
-  await session.pressControl('Histogram');
   await session.saveScreenshot('capture', 'settings');
+  await session.pressControl('Histogram');
   await session.controls.getByText('Android back button').click();
   await session.waitForText('Reduce reflections');
   await session.saveScreenshot('capture', 'glare');
@@ -32,7 +44,7 @@ export async function showGuidance(session: ScreenshotSession): Promise<void> {
   await viewfinder.click({position: {x: 160, y: 6}});
   await session.waitForText(/\d K$/);
   await session.pressControl('Batch');
-  await session.pressControl('Auto-capture');
+  await showCountdown(session);
   await session.waitForText('Ready for the next work');
   await setControls(session, {Artwork: 'blue-fern.jpg', Surface: 'table'});
   await session.getControl('Review 2 photos').waitFor();

@@ -93,6 +93,10 @@ export function describeBatch() {
           artworks.slice(0, 10).map(({file}) => `${file}@${degrees}`),
         );
         const phone = await createCameraPhone();
+        phone.services.cameraSimulator.options.photoSize = {
+          width: 72,
+          height: 96,
+        };
         await launchApp(phone);
         const press = jest.spyOn(fireEvent, 'press');
 

@@ -1,3 +1,4 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {hasText, openCamera, touchViewfinder} from '../../app/camera';
 import {findField, pressBackButton, pressControl} from '../../app/interactions';
@@ -76,6 +77,33 @@ export function describeGuidance() {
       await pressControl('Tilt: 15.0°');
 
       expect(hasText('Easel · Level')).toBe(true);
+    });
+
+    it('does not render the screen again for a frame', async () => {
+      const phone = await openCamera({scene: {tiltDegrees: 3, glare: 0.5}});
+      const getCameraProps = () =>
+        screen.UNSAFE_getByType(phone.services.camera.View).props;
+      await phone.holdFor(0);
+      const initialProps = getCameraProps();
+
+      await phone.holdFor(1000);
+
+      expect(getCameraProps()).toBe(initialProps);
+    });
+
+    it('passes the lens and the exposure to the camera', async () => {
+      const {services} = await openCamera();
+      const slider = await findField('Exposure');
+
+      await pressControl('2×');
+      await act(async () =>
+        fireEvent(slider, 'accessibilityAction', {
+          nativeEvent: {actionName: 'decrement'},
+        }),
+      );
+
+      const {zoomFactor, exposureBias} = services.cameraSimulator.shot;
+      expect([zoomFactor, exposureBias]).toEqual([2, -0.1]);
     });
 
     it('locks focus on press and hold, until the next tap', async () => {

@@ -57,12 +57,12 @@ export function CaptureHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.xs,
   },
   // About as wide as the chip opposite, which centers the mode control.
-  leading: {width: '22%'},
+  leading: {flexGrow: 1, maxWidth: 78},
 });
