@@ -1,3 +1,10 @@
+import {PlaceOnWall} from '../../views/place-on-wall/PlaceOnWall';
 import type {ScreenRegistry} from '../routes';
 
-export const wallScreens: Partial<ScreenRegistry> = {};
+export const wallScreens: Partial<ScreenRegistry> = {
+  PlaceOnWall: {
+    Component: PlaceOnWall,
+    presentation: 'modal',
+    isAlwaysDark: true,
+  },
+};

@@ -1,1 +1,5 @@
-export interface WallServices {}
+import type {AugmentedReality} from '../AugmentedReality';
+
+export interface WallServices {
+  augmentedReality: AugmentedReality;
+}

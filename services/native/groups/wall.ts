@@ -1,3 +1,4 @@
 import type {WallServices} from '../../groups/wall';
+import {augmentedReality} from '../ar/augmentedReality';
 
-export const wallServices: WallServices = {};
+export const wallServices: WallServices = {augmentedReality};

@@ -1,0 +1,88 @@
+import {useState, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {useServices} from '../../../helpers/useServices';
+import {commonMessages} from '../../../i18n/commonMessages';
+import {useIsScreenActive} from '../../../navigation/useIsScreenVisible';
+import type {CameraLens, CameraState} from '../../../services/Camera';
+import {ControlPanel} from '../ControlPanel';
+import {messages} from '../messages';
+import {StepHeader} from './StepHeader';
+
+interface WallCameraProps {
+  lens: CameraLens;
+  /** Receives the pending URI of the photo, and reports any failure to the user. */
+  onCapture: (uri: Promise<string>) => Promise<void>;
+  onBack: () => void;
+}
+
+export function WallCamera({
+  lens,
+  onCapture,
+  onBack,
+}: WallCameraProps): ReactElement {
+  const {formatMessage} = useIntl();
+  const {camera} = useServices();
+  const isActive = useIsScreenActive();
+  const [state, setState] = useState<CameraState>({status: 'stopped'});
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [isCapturing, setIsCapturing] = useState(false);
+
+  async function takePhoto(): Promise<void> {
+    if (state.status === 'running') {
+      setIsCapturing(true);
+      await onCapture(state.controller.takePhoto());
+      setIsCapturing(false);
+    }
+  }
+
+  const footer = (
+    <ControlPanel>
+      {state.status === 'failed' || state.status === 'interrupted' ? (
+        <Banner
+          icon="warning"
+          iconColor="warning"
+          title={formatMessage(messages.cameraUnavailableTitle)}
+          description={formatMessage(messages.cameraUnavailableDescription)}
+          action={{
+            label: formatMessage(commonMessages.retry),
+            onPress: () => setAttemptIndex(attemptIndex + 1),
+          }}
+        />
+      ) : (
+        <Text variant="caption" color="textSecondary" align="center">
+          {formatMessage(messages.cameraHint)}
+        </Text>
+      )}
+      <Button
+        label={formatMessage(messages.takePhoto)}
+        icon="camera"
+        isBusy={isCapturing}
+        isDisabled={state.status !== 'running'}
+        onPress={takePhoto}
+      />
+    </ControlPanel>
+  );
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <StepHeader
+          title={formatMessage(messages.cameraTitle)}
+          onBack={onBack}
+        />
+      }
+      footer={footer}>
+      <camera.View
+        key={attemptIndex}
+        lens={lens}
+        isActive={isActive}
+        onStateChange={setState}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type {Catalog} from '../catalog/Catalog';
+import {detectFullStorage} from '../catalog/files/detectFullStorage';
+
+/** Returns the path of a new file that the next launch deletes. */
+export async function writeTemporaryFile(
+  {files, createId, temporaryDirectory}: Catalog,
+  bytes: Uint8Array,
+): Promise<string> {
+  const path = `${temporaryDirectory}/${createId()}`;
+  await detectFullStorage(files, bytes.length, () =>
+    files.writeBytes(path, bytes),
+  );
+  return path;
+}
