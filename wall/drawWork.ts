@@ -1,5 +1,4 @@
 import {
-  BlurStyle,
   FilterMode,
   MipmapMode,
   Skia,
