@@ -1,5 +1,6 @@
 import {act, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -44,7 +45,7 @@ function fireGesture(testId, events) {
 async function hangWork(dimensions) {
   await openPlaceOnWall(dimensions);
   await layOutView('ar-view');
-  await fireGesture('wall-tap', [{x: 248, y: 200}]);
+  await fireGesture('wall-tap', [{x: 248, y: 200, state: State.ACTIVE}]);
 }
 
 function expectSharedFile(pathPattern) {
