@@ -1,5 +1,6 @@
 import {scaleQuad} from '../../imaging/geometry/quad';
 import {FULL_FRAME} from '../../imaging/types';
+import {createIsolatedRuntime} from '../../test/worklets/createIsolatedRuntime';
 import {findHandle, moveHandle} from './handles';
 
 const TOP_EDGE = {kind: 'edge', index: 0};
@@ -24,6 +25,12 @@ describe('findHandle', () => {
     const corners = scaleQuad(FULL_FRAME, {width: 300, height: 300});
 
     expect(findHandle(corners, touch)).toEqual(expected);
+  });
+
+  it('picks a short edge at its middle', () => {
+    const corners = scaleQuad(FULL_FRAME, {width: 60, height: 60});
+
+    expect(findHandle(corners, {x: 30, y: 0})).toEqual(TOP_EDGE);
   });
 
   it('picks the nearest corner where targets overlap', () => {
@@ -64,4 +71,13 @@ describe('moveHandle', () => {
 
     expect(corners).toEqual(TRAPEZOID);
   });
+});
+
+it('finds and moves a handle in an isolated runtime, as on the UI thread', () => {
+  const {runTaskSync} = createIsolatedRuntime();
+
+  const handle = runTaskSync(findHandle, TRAPEZOID, {x: 0.5, y: 0});
+  const corners = runTaskSync(moveHandle, TRAPEZOID, handle, {x: 0, y: 0.5});
+
+  expect(corners[0]).toEqual({x: 0.125, y: 0.5});
 });

@@ -15,8 +15,15 @@ export interface Drag {
 }
 
 /** Covers a square target of 48 pt. */
-const CORNER_HIT_RADIUS_PT = 34;
+const CENTER_HIT_RADIUS_PT = 34;
 const EDGE_HIT_RADIUS_PT = 24;
+
+function listHandles(kind: Handle['kind']): Handle[] {
+  return [0, 1, 2, 3].map(index => ({kind, index}));
+}
+
+const EDGE_HANDLES = listHandles('edge');
+const ALL_HANDLES = [...listHandles('corner'), ...EDGE_HANDLES];
 
 function clampToUnit(value: number): number {
   'worklet';
@@ -53,37 +60,37 @@ function getSegmentDistance(start: Point, end: Point, point: Point): number {
   );
 }
 
-function findNearestHandle(
-  kind: Handle['kind'],
-  distances: number[],
-  maxDistance: number,
-): Handle | null {
-  'worklet';
-  const distance = Math.min(...distances);
-  return distance <= maxDistance
-    ? {kind, index: distances.indexOf(distance)}
-    : null;
-}
-
-/** Returns the nearest corner within reach of `touch`, or else the nearest edge. Both arguments are in view points. */
-export function findHandle(corners: Quad, touch: Point): Handle | null {
-  'worklet';
-  const cornerDistances = corners.map(corner => getDistance(corner, touch));
-  const edgeDistances = corners.map((corner, index) =>
-    getSegmentDistance(corner, corners[(index + 1) % 4], touch),
-  );
-  return (
-    findNearestHandle('corner', cornerDistances, CORNER_HIT_RADIUS_PT) ??
-    findNearestHandle('edge', edgeDistances, EDGE_HIT_RADIUS_PT)
-  );
-}
-
 export function getHandleCenter(corners: Quad, {kind, index}: Handle): Point {
   'worklet';
   const corner = corners[index];
   return kind === 'corner'
     ? corner
     : translatePoint(corner, getVector(corner, corners[(index + 1) % 4]), 0.5);
+}
+
+function findNearestHandle(
+  handles: Handle[],
+  distances: number[],
+  maxDistance: number,
+): Handle | null {
+  'worklet';
+  const distance = Math.min(...distances);
+  return distance <= maxDistance ? handles[distances.indexOf(distance)] : null;
+}
+
+/** Returns the nearest handle whose center is within reach of `touch`, or else the nearest edge. Both arguments are in view points. */
+export function findHandle(corners: Quad, touch: Point): Handle | null {
+  'worklet';
+  const centerDistances = ALL_HANDLES.map(handle =>
+    getDistance(getHandleCenter(corners, handle), touch),
+  );
+  const edgeDistances = corners.map((corner, index) =>
+    getSegmentDistance(corner, corners[(index + 1) % 4], touch),
+  );
+  return (
+    findNearestHandle(ALL_HANDLES, centerDistances, CENTER_HIT_RADIUS_PT) ??
+    findNearestHandle(EDGE_HANDLES, edgeDistances, EDGE_HIT_RADIUS_PT)
+  );
 }
 
 /** The edge's corners slide along the adjacent edges, so the three other sides stay on the work. */

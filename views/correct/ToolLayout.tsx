@@ -20,6 +20,7 @@ interface ToolLayoutProps {
 }
 
 const ACTION_WIDTH_PERCENT = 19;
+const MIN_PICTURE_HEIGHT_PT = 200;
 
 /** The picture takes the room that the controls leave. With large text the controls scroll. */
 export function ToolLayout({
@@ -64,7 +65,7 @@ export function ToolLayout({
 }
 
 const styles = StyleSheet.create({
-  picture: {flexGrow: 1, flexBasis: '42%'},
+  picture: {flexGrow: 1, flexBasis: MIN_PICTURE_HEIGHT_PT},
   panel: {flexGrow: 0},
   controls: {
     alignSelf: 'center',

@@ -141,3 +141,17 @@ export async function showBatchReview(
   await session.pressControl('Save all');
   await session.saveScreenshot('batch-review', 'saving');
 }
+
+export async function showRecorrection(
+  session: ScreenshotSession,
+): Promise<void> {
+  await importFiles(session, [await writeSamplePhoto('blue-fern')]);
+  await session.pressControl('Save');
+  await session.fillField('Title', 'Blue Fern');
+  await session.pressControl('Save');
+  await session.pressControl('Re-correct');
+  await session.pressControl('Full frame');
+  await session.saveScreenshot('correct', 'full-frame');
+  await session.pressControl('Cancel');
+  await session.saveScreenshot('correct', 'confirm-discard-edits');
+}
