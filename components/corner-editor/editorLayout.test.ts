@@ -10,7 +10,7 @@ import {
 
 const PHOTO_SIZE = {width: 4000, height: 3000};
 const VIEW_SIZES = [
-  {width: 320, height: 220},
+  {width: 320, height: 160},
   {width: 390, height: 520},
   {width: 1024, height: 1000},
 ];

@@ -129,19 +129,21 @@ export function ColorTool({
       resetValues={Object.fromEntries(
         adjustmentNames.map(name => [name, NEUTRAL_ADJUSTMENTS[name]]),
       )}>
-      <View style={styles.sliders}>
-        {adjustmentNames.map(name => (
-          <AdjustmentSlider
-            key={name}
-            name={name}
-            value={correction[name]}
-            onPreview={value =>
-              previewAdjustments.set({...correction, [name]: value})
-            }
-            onCommit={value => applyChanges({[name]: value})}
-          />
-        ))}
-      </View>
+      {!isPicking && (
+        <View style={styles.sliders}>
+          {adjustmentNames.map(name => (
+            <AdjustmentSlider
+              key={name}
+              name={name}
+              value={correction[name]}
+              onPreview={value =>
+                previewAdjustments.set({...correction, [name]: value})
+              }
+              onCommit={value => applyChanges({[name]: value})}
+            />
+          ))}
+        </View>
+      )}
     </ToolLayout>
   );
 }

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {CorrectionSubject} from '../../catalog/images/recorrect';
 import {usePhotoImage} from '../../components/corner-editor/usePhotoImage';
 import {MaxFontScaleContext} from '../../components/Text';
@@ -6,8 +7,8 @@ import {useGetCorrectionSourceQuery} from '../../store/imageVersions';
 import {Editor, type EditorOptions} from './Editor';
 import {EditorPlaceholder} from './EditorPlaceholder';
 
-/** Larger text would leave too little room for the photo. */
-const MAX_EDITOR_FONT_SCALE = 1.4;
+/** Text grows only while the tabs fit in one row of the display, which leaves room for the photo. */
+const UNSCALED_TABS_WIDTH_PT = 280;
 
 /** Loads the correction and the photo of `subject`, and then shows the editor. */
 export function EditorLoader({
@@ -17,10 +18,14 @@ export function EditorLoader({
   const sourceQuery = useGetCorrectionSourceQuery(subject);
   const source = sourceQuery.data;
   const imageQuery = usePhotoImage(source?.rawPath);
+  const maxFontScale = Math.max(
+    1,
+    useSafeAreaFrame().width / UNSCALED_TABS_WIDTH_PT,
+  );
 
   if (source && imageQuery.photoImage) {
     return (
-      <MaxFontScaleContext value={MAX_EDITOR_FONT_SCALE}>
+      <MaxFontScaleContext value={maxFontScale}>
         <Editor
           {...options}
           source={source}

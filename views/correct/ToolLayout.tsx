@@ -20,7 +20,7 @@ interface ToolLayoutProps {
 }
 
 const ACTION_WIDTH_PERCENT = 19;
-const MIN_PICTURE_HEIGHT_PT = 200;
+const MIN_PICTURE_HEIGHT_PT = 160;
 
 /** The picture takes the room that the controls leave. With large text the controls scroll. */
 export function ToolLayout({

@@ -49,7 +49,7 @@ export const messages = {
   notConvexHint: {
     id: 'correct.notConvexHint',
     defaultMessage:
-      'The outline crosses itself or bends inward. Move each handle to its own corner to save.',
+      'The outline crosses or bends inward. To save, put each handle on a corner.',
   },
   detecting: {id: 'correct.detecting', defaultMessage: 'Looking for edges…'},
   noOutline: {
