@@ -9,7 +9,7 @@ export interface PhotoImport extends TaskControl {
   target: CaptureTarget;
 }
 
-export interface ImportFailure {
+interface ImportFailure {
   fileName: string;
   error: unknown;
 }

@@ -1,5 +1,7 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
+import {PixelRatio} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {Text} from '../../components/Text';
@@ -22,6 +24,9 @@ interface EditorHeaderProps extends HeaderLabels {
   onCancel: () => void;
 }
 
+/** Fits both buttons, the title and a two-digit position at the default text size. */
+const FULL_HEADER_WIDTH_PT = 350;
+
 export function EditorHeader({
   position,
   saveLabel,
@@ -30,11 +35,31 @@ export function EditorHeader({
   onCancel,
 }: EditorHeaderProps): ReactElement {
   const {formatMessage} = useIntl();
+  const displayWidth = useSafeAreaFrame().width;
   useBackButton(() => {
     if (!isSaving) {
       onCancel();
     }
   });
+
+  function renderTitle(): ReactNode {
+    const title = formatMessage(messages.title);
+    if (!position || position.count === 1) {
+      return title;
+    }
+    const positionText = formatMessage(messages.position, position);
+    if (displayWidth < FULL_HEADER_WIDTH_PT * PixelRatio.getFontScale()) {
+      return positionText;
+    }
+    return (
+      <>
+        {title}{' '}
+        <Text variant="bodyLarge" color="textSecondary">
+          {positionText}
+        </Text>
+      </>
+    );
+  }
 
   return (
     <Header
@@ -46,17 +71,7 @@ export function EditorHeader({
           onPress={onCancel}
         />
       }
-      title={
-        <>
-          {formatMessage(messages.title)}
-          {position && position.count > 1 && (
-            <Text variant="bodyLarge" color="textSecondary">
-              {' '}
-              {formatMessage(messages.position, position)}
-            </Text>
-          )}
-        </>
-      }
+      title={renderTitle()}
       trailing={
         <Button
           size="small"
