@@ -1,26 +1,11 @@
 import type {ComponentType} from 'react';
-import type {ArchiveRouteParams} from './routes/archive';
-import type {BillingRouteParams} from './routes/billing';
-import type {CaptureRouteParams} from './routes/capture';
-import type {CorrectRouteParams} from './routes/correct';
-import type {DocumentsRouteParams} from './routes/documents';
-import type {ExportingRouteParams} from './routes/exporting';
-import type {SyncRouteParams} from './routes/sync';
-import type {WallRouteParams} from './routes/wall';
-import type {WorksRouteParams} from './routes/works';
+import type {CaptureTarget} from '../catalog/captures/pendingCaptures';
+import type {PhotoGroup} from '../catalog/works/workDetails';
+import type {DocumentKind} from '../studio/documents/types';
+import type {PresetDraft} from '../studio/presets/presets';
 
 /** Each route's parameters, which its screen receives as props. */
-export interface RouteParams
-  extends
-    ArchiveRouteParams,
-    BillingRouteParams,
-    CaptureRouteParams,
-    CorrectRouteParams,
-    DocumentsRouteParams,
-    ExportingRouteParams,
-    SyncRouteParams,
-    WallRouteParams,
-    WorksRouteParams {
+export interface RouteParams {
   Welcome: undefined;
   SideMenu: undefined;
   Library: undefined;
@@ -31,6 +16,63 @@ export interface RouteParams
   About: undefined;
   Licenses: undefined;
   PrivacyPolicy: undefined;
+
+  /** `batchId` continues a batch that is under review. */
+  Capture: {target: CaptureTarget; batchId?: string};
+
+  Correct:
+    | {mode: 'save'; pendingCaptureIds: string[]}
+    | {mode: 'adjust'; pendingCaptureId: string}
+    | {mode: 'recorrect'; versionId: string};
+  /** `savedWorkIds` are the works of this batch that Correct has already saved. */
+  BatchReview: {batchId: string; savedWorkIds?: string[]};
+
+  WorkDetail: {workId: string};
+  /** For a new work, closing the form opens Work Detail. */
+  WorkForm: {workId: string; isNew: boolean};
+  /** For new works, the form also assigns consecutive inventory numbers. */
+  SharedFields: {workIds: string[]; isNew: boolean};
+  /** Opens at `stageId`, and swipes through the other photos of its group. */
+  PhotoViewer: {workId: string; group: PhotoGroup; stageId: string};
+  /** Compares the newest stage with `stageId`, or else with the oldest. */
+  CompareStages: {workId: string; stageId?: string};
+
+  Export: {
+    workIds: string[];
+    /** Exports this stage or additional photo instead of the current image. */
+    stageId?: string;
+  };
+  Submission: {workIds: string[]};
+
+  PlaceOnWall: {workId: string};
+
+  /** `onEntitled` continues the action that needed Studio, after the Paywall has closed. */
+  Paywall: {onEntitled?: () => void};
+  Presets: undefined;
+  PresetForm: {preset: PresetDraft};
+
+  Studio: undefined;
+  ScanLabel: undefined;
+  Documents: {workIds: string[]};
+  /** Without `workIds`, the screen asks for the works first. */
+  NewDocument: {kind: DocumentKind; workIds: string[]};
+  DocumentViewer: {documentId: string};
+  SavedDocuments: undefined;
+
+  RestoreArchive: undefined;
+
+  ConflictReview: {workId: string};
+  DuplicateNumbers: {
+    /** Limits the screen to this work's inventory number. */
+    workId?: string;
+    /** Works that joined an existing library. They are the first to be offered a new number. */
+    localWorkIds?: string[];
+  };
+  ReconnectSync: undefined;
+  RecoveryKey: undefined;
+  RestoreLibrary: undefined;
+  SyncReview: undefined;
+  SyncServer: {enablesSync: boolean};
 }
 
 export type RouteName = keyof RouteParams;

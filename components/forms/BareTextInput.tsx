@@ -23,6 +23,8 @@ export function BareTextInput({
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       placeholderTextColor={theme.colors.textSecondary}
       cursorColor={theme.colors.accent}
+      // iOS scrolls a form to a multiline input's cursor only if the input does not scroll itself.
+      scrollEnabled={inputProps.multiline ? false : undefined}
       style={[styles.input, style]}
       {...inputProps}
     />

@@ -72,7 +72,6 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
   },
   multilineInput: {
     minHeight: 112,
-    maxHeight: 240,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

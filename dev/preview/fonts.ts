@@ -3,8 +3,6 @@ import interRegular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.t
 import interSemiBold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf?url';
 import serifRegular from '@expo-google-fonts/source-serif-4/400Regular/SourceSerif4_400Regular.ttf?url';
 import serifItalic from '@expo-google-fonts/source-serif-4/400Regular_Italic/SourceSerif4_400Regular_Italic.ttf?url';
-import {PixelRatio} from 'react-native';
-import {getMaxFontScale} from '../../components/Text';
 
 export const FONT_URLS = {
   'Inter-Regular': interRegular,
@@ -20,24 +18,4 @@ export async function loadFonts(): Promise<void> {
       document.fonts.add(await new FontFace(family, `url(${url})`).load()),
     ),
   );
-}
-
-/** Simulates the system's text size by rewriting the rules that react-native-web has generated. */
-export function scaleText(textScale: number): void {
-  PixelRatio.getFontScale = () => textScale;
-  const styleElement = document.querySelector<HTMLStyleElement>(
-    '#react-native-stylesheet',
-  );
-  const rules = [...(styleElement?.sheet?.cssRules ?? [])].filter(
-    rule => rule instanceof CSSStyleRule,
-  );
-  for (const {style} of rules) {
-    for (const property of ['fontSize', 'lineHeight'] as const) {
-      if (style[property].endsWith('px')) {
-        const size = parseFloat(style[property]);
-        style[property] =
-          `${size * Math.min(textScale, getMaxFontScale(size))}px`;
-      }
-    }
-  }
 }

@@ -1,11 +1,11 @@
 import {createRoot} from 'react-dom/client';
 import {startApp} from '../../navigation/startApp';
 import {createPreviewServices} from './createPreviewServices';
-import {scaleText} from './fonts';
 import {loadSampleLibrary} from './loadSampleLibrary';
 import {PhoneDisplay} from './navigator/PhoneDisplay';
 import {PreviewNavigator} from './navigator/PreviewNavigator';
 import {previewOptions} from './previewOptions';
+import {scaleText} from './scaleText';
 
 export async function startPreview(): Promise<void> {
   const navigator = new PreviewNavigator();

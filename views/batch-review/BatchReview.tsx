@@ -9,7 +9,7 @@ import {ErrorState} from '../../components/states/ErrorState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {TextButton} from '../../components/TextButton';
 import {commonMessages} from '../../i18n/commonMessages';
-import type {CorrectRouteParams} from '../../navigation/routes/correct';
+import type {RouteParams} from '../../navigation/routes';
 import {useBackButton} from '../../navigation/useBackButton';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -21,7 +21,7 @@ import {useBatchActions} from './useBatchActions';
 export function BatchReview({
   batchId,
   savedWorkIds = [],
-}: CorrectRouteParams['BatchReview']): ReactElement {
+}: RouteParams['BatchReview']): ReactElement {
   const {formatMessage} = useIntl();
   const {closeScreen, replaceScreen} = useNavigation();
   const isScreenVisible = useIsScreenVisible();

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {CorrectRouteParams} from '../../navigation/routes/correct';
+import type {RouteParams} from '../../navigation/routes';
 import {AdjustMode} from './AdjustMode';
 import {RecorrectMode} from './RecorrectMode';
 import {SaveMode} from './SaveMode';
 
-export function Correct(params: CorrectRouteParams['Correct']): ReactElement {
+export function Correct(params: RouteParams['Correct']): ReactElement {
   switch (params.mode) {
     case 'save':
       return <SaveMode pendingCaptureIds={params.pendingCaptureIds} />;

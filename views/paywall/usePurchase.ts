@@ -31,8 +31,13 @@ export function usePurchase(onEntitled?: () => void): Purchase {
     UnsuccessfulOutcome | 'success' | null
   >(null);
 
+  // iOS cannot dismiss a modal while the store's sheet is above it.
   const canContinue =
-    isScreenVisible && status !== undefined && isEntitled(status);
+    isScreenVisible &&
+    !isPurchasing &&
+    !isRestoring &&
+    status !== undefined &&
+    isEntitled(status);
   const continueAction = useEffectEvent(() => closeScreen().then(onEntitled));
   useEffect(() => {
     if (canContinue) {

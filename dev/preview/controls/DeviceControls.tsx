@@ -1,15 +1,22 @@
 import type {ReactElement} from 'react';
+import type {ObservableValue} from '../../ObservableValue';
+import type {FakePermissions} from '../../services/FakePermissions';
+import type {MemoryFileStorage} from '../../services/MemoryFileStorage';
 import type {PreviewNavigator} from '../navigator/PreviewNavigator';
 import type {FileInputPhotoPicker} from '../services/FileInputPhotoPicker';
-import type {CoreStandIns} from '../StandInGroup';
+import type {ReadBehavior} from '../services/openIndexedDbConnection';
 import {ControlGroup, SelectControl} from './inputs';
 
-interface DeviceControlsProps extends CoreStandIns {
+interface DeviceControlsProps {
+  databaseReads: ObservableValue<ReadBehavior>;
+  files: MemoryFileStorage;
+  permissions: FakePermissions;
   navigator: PreviewNavigator;
   photoPicker: FileInputPhotoPicker;
 }
 
 export function DeviceControls({
+  databaseReads,
   files,
   navigator,
   permissions,
@@ -26,6 +33,11 @@ export function DeviceControls({
         label="Photo access"
         observable={photoPicker.access}
         options={['granted', 'denied']}
+      />
+      <SelectControl
+        label="Database reads"
+        observable={databaseReads}
+        options={['normal', 'stalled', 'failing']}
       />
       <label>
         Free storage

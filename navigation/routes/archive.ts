@@ -1,3 +1,0 @@
-export interface ArchiveRouteParams {
-  RestoreArchive: undefined;
-}

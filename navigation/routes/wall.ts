@@ -1,3 +1,0 @@
-export interface WallRouteParams {
-  PlaceOnWall: {workId: string};
-}

@@ -1,5 +1,0 @@
-import type {Archiver} from '../Archiver';
-
-export interface ArchiveServices {
-  archiver: Archiver;
-}

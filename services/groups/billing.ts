@@ -1,5 +1,0 @@
-import type {BillingService} from '../BillingService';
-
-export interface BillingServices {
-  billing: BillingService;
-}

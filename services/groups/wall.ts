@@ -1,5 +1,0 @@
-import type {AugmentedReality} from '../AugmentedReality';
-
-export interface WallServices {
-  augmentedReality: AugmentedReality;
-}

@@ -1,4 +1,0 @@
-import type {ArchiveServices} from '../../groups/archive';
-import {archiver} from '../archiver';
-
-export const archiveServices: ArchiveServices = {archiver};
