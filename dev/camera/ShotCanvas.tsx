@@ -1,4 +1,4 @@
-import {Canvas, Picture, Skia} from '@shopify/react-native-skia';
+import {Canvas, ClipOp, Picture, Skia} from '@shopify/react-native-skia';
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getContainedRect} from '../../imaging/frames/frameMapping';
@@ -18,6 +18,7 @@ export function ShotCanvas({shot}: {shot: Shot}): ReactElement {
     const canvas = recorder.beginRecording(
       Skia.XYWHRect(0, 0, viewSize.width, viewSize.height),
     );
+    canvas.clipRect(rect, ClipOp.Intersect, false);
     canvas.translate(rect.x, rect.y);
     drawShot(canvas, rect, shot);
     return recorder.finishRecordingAsPicture();

@@ -19,7 +19,7 @@ import {useGuidanceListener} from './useGuidance';
 type SampleRejection = Exclude<WhiteBalanceEstimate['status'], 'ok'>;
 
 /** `lost`: the camera's lock ended, so the correction was cleared. After a rejection the user is still aiming. */
-export type EyedropperStatus = 'off' | 'lost' | 'aiming' | SampleRejection;
+type EyedropperStatus = 'off' | 'lost' | 'aiming' | SampleRejection;
 
 export interface Eyedropper {
   status: EyedropperStatus;
