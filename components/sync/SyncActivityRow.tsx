@@ -23,25 +23,42 @@ export function SyncActivityRow({
   const {openScreen} = useNavigation();
   const {isRunning} = useStoreSelector(selectSyncStatus);
   const [retrySync] = useRetrySyncMutation();
+
+  if (remedy === 'reconnect') {
+    return (
+      <ListRow title={title} titleColor="warning" description={description}>
+        <TextButton
+          label={formatMessage(messages.reconnect)}
+          align="left"
+          onPress={() => openScreen('ReconnectSync')}
+        />
+      </ListRow>
+    );
+  }
+  if (remedy === 'retry') {
+    return (
+      <ListRow
+        title={title}
+        titleColor="warning"
+        description={description}
+        trailing={
+          <TextButton
+            label={formatMessage(messages.retry)}
+            align="right"
+            isDisabled={isRunning}
+            onPress={retrySync}
+          />
+        }
+      />
+    );
+  }
   return (
     <ListRow
       title={title}
-      titleColor={remedy && 'warning'}
       description={description}
       trailing={
-        remedy ? (
-          <TextButton
-            label={formatMessage(messages[remedy])}
-            align="right"
-            isDisabled={remedy === 'retry' && isRunning}
-            onPress={
-              remedy === 'retry' ? retrySync : () => openScreen('ReconnectSync')
-            }
-          />
-        ) : (
-          isRunning &&
-          !progress && <ActivityIndicator color={colors.textSecondary} />
-        )
+        isRunning &&
+        !progress && <ActivityIndicator color={colors.textSecondary} />
       }>
       {progress && (
         <ProgressBar accessibilityLabel={title} progress={progress} />

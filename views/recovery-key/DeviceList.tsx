@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
+import {IconButton} from '../../components/IconButton';
 import {ListGroup} from '../../components/lists/ListGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {useDialogs} from '../../components/sheets/useDialogs';
 import {Skeleton} from '../../components/states/Skeleton';
 import {describeSyncError} from '../../components/sync/describeSyncStatus';
-import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useListDevicesQuery, useRevokeDeviceMutation} from '../../store/sync';
@@ -69,8 +69,9 @@ export function DeviceList(): ReactElement {
           }
           trailing={
             !device.isThisDevice && (
-              <TextButton
-                label={formatMessage(messages.remove)}
+              <IconButton
+                icon="close"
+                edge="end"
                 accessibilityLabel={formatMessage(messages.removeDevice, {
                   name: device.name,
                 })}

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useIntl, type IntlShape} from 'react-intl';
 import type {PresetFields} from '../../catalog/types';
 import {EMPTY_WORK_FIELDS} from '../../catalog/works/workFieldsSchema';
+import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/lists/ListRow';
 import {formatWorkFields} from '../../components/sync/formatWorkFields';
 import {Text} from '../../components/Text';
-import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
 import {useResolveConflictMutation} from '../../store/sync';
 import type {CatalogRecord} from '../../sync/recordConversion';
@@ -34,8 +34,10 @@ export function ReplacedEditRow({
       title={title}
       description={describeWinner(intl, name, winner)}
       trailing={
-        <TextButton
-          label={formatMessage(messages.dismiss)}
+        <IconButton
+          icon="close"
+          edge="end"
+          color="textSecondary"
           accessibilityLabel={formatMessage(messages.dismissEdit, {title})}
           onPress={() =>
             resolveConflict({conflictId, choice: 'keepCurrent'})

@@ -36,7 +36,6 @@ export const messages = {
     defaultMessage:
       'The later change was kept. Enter a replaced value again if you prefer it.',
   },
-  dismiss: {id: 'syncReview.dismiss', defaultMessage: 'Dismiss'},
   dismissEdit: {
     id: 'syncReview.dismissEdit',
     defaultMessage: 'Dismiss {title}',

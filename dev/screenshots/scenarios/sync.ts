@@ -104,6 +104,8 @@ async function showReconnection(
   await setConnectionType(session, 'wifi');
   await session.waitForText('no longer connected');
   await session.saveScreenshot('library', 'sync-disconnected');
+  await session.openSection('Settings');
+  await session.saveScreenshot('sync-settings', 'disconnected');
   await session.pressControl('Reconnect');
   await session.pressControl('Connect');
   await session.waitForText('No library on this server');
@@ -111,7 +113,6 @@ async function showReconnection(
   server.fault = {kind: 'none'};
   await session.pressControl('Cancel');
 
-  await session.openSection('Settings');
   await session.pressControl('Restore my library');
   await session.saveScreenshot('restore-library', 'form');
   await session.pressControl('Scan QR code');
