@@ -25,7 +25,7 @@ export interface SyncSettings {
 }
 
 /** The app around the engine: it stores the settings and displays the results. */
-export interface SyncHost {
+interface SyncHost {
   getSettings(): SyncSettings;
   updateSettings(changes: Partial<SyncSettings>): void;
   onStatusChange(status: SyncStatus): void;

@@ -98,7 +98,7 @@ export const messages = {
   },
   conflictDescription: {
     id: 'sync.conflictDescription',
-    defaultMessage: 'Both versions are safe. Choose one.',
+    defaultMessage: 'Both versions are safe.',
   },
   duplicateTitle: {
     id: 'sync.duplicateTitle',

@@ -41,7 +41,7 @@ export interface PulledRecord extends SyncRecord {
   revision: number;
 }
 
-export interface ErrorBody {
+interface ErrorBody {
   code: string;
   message: string;
 }
