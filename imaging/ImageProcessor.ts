@@ -8,6 +8,11 @@ export interface PhotoInfo extends Size {
   takenAt: string | null;
 }
 
+export interface AnalysisOptions {
+  /** An import may be cropped to the work already. A photo from the app's camera never is. */
+  isFromCamera?: boolean;
+}
+
 export interface PhotoAnalysis {
   /** The detected outline, or the full frame if there is none. */
   corners: Quad;
@@ -47,7 +52,7 @@ export interface RenderOutput {
  */
 export interface ImageProcessor {
   /** Decodes the whole photo, so it rejects with `CorruptImageError` for a damaged file. */
-  analyzePhoto(path: string): Promise<PhotoAnalysis>;
+  analyzePhoto(path: string, options?: AnalysisOptions): Promise<PhotoAnalysis>;
   /** Returns up to three nested outlines, from the outside in: frame, mat and canvas. */
   detectOutlines(path: string): Promise<Quad[]>;
   /** Returns the upright photo in sRGB, reduced to at most `maxLongEdgePx`. */

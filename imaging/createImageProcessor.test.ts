@@ -26,11 +26,11 @@ function getSoftColor(x, y) {
   return [110 + 70 * Math.sin(9 * x), 90 + 60 * Math.sin(7 * y + 3 * x), 120];
 }
 
-async function analyzeImage(image) {
+async function analyzeImage(image, options) {
   const imageProcessor = await storePhoto(
     await encodeImage(image.jpeg({quality: 92})),
   );
-  return imageProcessor.analyzePhoto(PHOTO_PATH);
+  return imageProcessor.analyzePhoto(PHOTO_PATH, options);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -72,6 +72,27 @@ describe('analyzePhoto', () => {
     );
 
     expect(analysis.isBlurred).toBe(true);
+  });
+
+  it.each([12, 36])(
+    'flags a camera photo with a heavy blur of %d px',
+    async sigma => {
+      const analysis = await analyzeImage(
+        drawArtworkOnWall(PHOTO_SIZE, getStripeColor).blur(sigma),
+        {isFromCamera: true},
+      );
+
+      expect(analysis.isBlurred).toBe(true);
+    },
+  );
+
+  it('does not flag a camera photo of a bare, unevenly lit wall', async () => {
+    const analysis = await analyzeImage(
+      drawImage(PHOTO_SIZE, x => Array(3).fill(160 + x / 4)),
+      {isFromCamera: true},
+    );
+
+    expect(analysis.isBlurred).toBe(false);
   });
 
   it('flags camera shake in one direction', async () => {

@@ -54,7 +54,8 @@ export function createImageProcessor({
   }
 
   return {
-    analyzePhoto: path => runPhotoTask(analyzePhoto, path),
+    analyzePhoto: (path, options = {}) =>
+      runPhotoTask(analyzePhoto, path, options),
     detectOutlines: path => runPhotoTask(detectOutlines, path),
     readPixels: (path, maxLongEdgePx) =>
       runPhotoTask(readPhotoPixels, path, maxLongEdgePx),

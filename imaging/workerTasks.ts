@@ -5,7 +5,11 @@
 import {detectNestedOutlines} from './detection/detectCorners';
 import type {EncodedPhoto} from './files/prepareForDecoding';
 import {fitLongEdge} from './geometry/fitSize';
-import type {PhotoAnalysis, RenderOutput} from './ImageProcessor';
+import type {
+  AnalysisOptions,
+  PhotoAnalysis,
+  RenderOutput,
+} from './ImageProcessor';
 import {ANALYSIS_LONG_EDGE_PX, analyzePixels} from './quality/analyzePixels';
 import {decodePhoto} from './rendering/decodePhoto';
 import {disposeAfter} from './rendering/disposeAfter';
@@ -44,10 +48,13 @@ export function readPhotoPixels(
   return renderSizes(photo, NEUTRAL_CORRECTION, [size])?.[0] ?? null;
 }
 
-export function analyzePhoto(photo: EncodedPhoto): PhotoAnalysis | null {
+export function analyzePhoto(
+  photo: EncodedPhoto,
+  options: AnalysisOptions,
+): PhotoAnalysis | null {
   'worklet';
   const image = readPhotoPixels(photo, ANALYSIS_LONG_EDGE_PX);
-  return image && analyzePixels(image);
+  return image && analyzePixels(image, options);
 }
 
 export function detectOutlines(photo: EncodedPhoto): Quad[] | null {

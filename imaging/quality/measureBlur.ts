@@ -7,6 +7,9 @@ const SCAN_LINE_COUNT = 32;
 const OUTLINE_MARGIN_PX = 24;
 /** In 8-bit luma. Noise distorts the width of fainter edges. */
 const MIN_EDGE_CONTRAST = 32;
+const MIN_FAINT_EDGE_CONTRAST = 12;
+/** Over this distance, a heavily blurred edge changes by more than the noise. */
+const COARSE_STEP_PX = 8;
 /** This many edges must be at least as sharp as the result, so that specks do not decide it. */
 const SHARP_EDGE_COUNT = 12;
 
@@ -24,6 +27,7 @@ function measureEdgeWidths(
   image: RgbaImage,
   startIndex: number,
   {pixelCount, pixelStep}: ScanArea,
+  minContrast: number,
 ): number[] {
   'worklet';
   const widths: number[] = [];
@@ -35,7 +39,7 @@ function measureEdgeWidths(
     const step = luma - previousLuma;
     const hasRunEnded = step * contrast <= 0;
     if (hasRunEnded) {
-      if (Math.abs(contrast) >= MIN_EDGE_CONTRAST) {
+      if (Math.abs(contrast) >= minContrast) {
         widths.push(Math.abs(contrast) / steepestStep);
       }
       contrast = 0;
@@ -48,7 +52,11 @@ function measureEdgeWidths(
   return widths;
 }
 
-function measureSharpestEdges(image: RgbaImage, area: ScanArea): number {
+function measureSharpestEdges(
+  image: RgbaImage,
+  area: ScanArea,
+  minContrast: number,
+): number {
   'worklet';
   const widths: number[] = [];
   for (let line = 0; line < SCAN_LINE_COUNT; line++) {
@@ -56,9 +64,24 @@ function measureSharpestEdges(image: RgbaImage, area: ScanArea): number {
       ((line + 0.5) / SCAN_LINE_COUNT) * area.lineCount,
     );
     const startIndex = area.firstIndex + lineIndex * area.lineStep;
-    widths.push(...measureEdgeWidths(image, startIndex, area));
+    widths.push(...measureEdgeWidths(image, startIndex, area, minContrast));
   }
   return widths.sort((a, b) => a - b)[SHARP_EDGE_COUNT - 1] ?? 0;
+}
+
+/** Faint edges come before the coarse scan, so that a pale but sharp outline outweighs a soft wash. */
+function measureDirection(image: RgbaImage, area: ScanArea): number {
+  'worklet';
+  const coarseArea = {
+    ...area,
+    pixelCount: Math.floor(area.pixelCount / COARSE_STEP_PX),
+    pixelStep: area.pixelStep * COARSE_STEP_PX,
+  };
+  return (
+    measureSharpestEdges(image, area, MIN_EDGE_CONTRAST) ||
+    measureSharpestEdges(image, area, MIN_FAINT_EDGE_CONTRAST) ||
+    measureSharpestEdges(image, coarseArea, MIN_EDGE_CONTRAST) * COARSE_STEP_PX
+  );
 }
 
 /**
@@ -75,14 +98,14 @@ export function measureBlur(image: RgbaImage, corners: Quad): number {
   );
   const firstIndex = bounds.y * image.width + bounds.x;
   return Math.max(
-    measureSharpestEdges(image, {
+    measureDirection(image, {
       firstIndex,
       pixelCount: bounds.width,
       pixelStep: 1,
       lineCount: bounds.height,
       lineStep: image.width,
     }),
-    measureSharpestEdges(image, {
+    measureDirection(image, {
       firstIndex,
       pixelCount: bounds.height,
       pixelStep: image.width,
