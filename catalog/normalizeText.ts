@@ -11,13 +11,6 @@ const SEARCH_REPLACEMENTS: Record<string, string> = {
   ħ: 'h',
   ı: 'i',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-  '‐': '-',
-  '–': '-',
-  '—': '-',
 };
 
 const REPLACED_CHARACTERS = new RegExp(
@@ -25,18 +18,34 @@ const REPLACED_CHARACTERS = new RegExp(
   'g',
 );
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+/** Soft hyphens, zero-width spaces and direction marks arrive with pasted text. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/gu;
+/** SQLite's bindings end a string at NUL, and UTF-8 cannot encode a lone surrogate. */
+const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/gu;
 const LEADING_PUNCTUATION = /^["'«„([¿¡.\s]+/;
 const SORTED_NUMBER_DIGITS = 10;
 
-/** Removes the differences that search ignores: case, accents and amount of white space. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '');
+}
+
+/** Removes differences in case, white space, invisible characters, and the style of quotes and dashes. */
+function foldText(text: string): string {
+  return removeUnstorableCharacters(text)
+    .replace(INVISIBLE_CHARACTERS, '')
     .toLowerCase()
-    .replace(COMBINING_ACCENTS, '')
-    .replace(REPLACED_CHARACTERS, character => SEARCH_REPLACEMENTS[character])
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[‐–—−]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Removes the differences that search ignores: those of `getUniquenessKey`, and accents. */
+export function normalizeSearchText(text: string): string {
+  return foldText(
+    text.normalize('NFKD').replace(COMBINING_ACCENTS, ''),
+  ).replace(REPLACED_CHARACTERS, character => SEARCH_REPLACEMENTS[character]);
 }
 
 export function getSearchWords(search: string): string[] {
@@ -51,7 +60,7 @@ export function matchesSearch(text: string, search: string): boolean {
 
 /** Two tags, names or inventory numbers are duplicates if their keys are equal. Accents count. */
 export function getUniquenessKey(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  return foldText(text.normalize('NFKC'));
 }
 
 /** Returns a key whose code point order ignores case and accents, and puts "Study 2" before "Study 10". */

@@ -1,5 +1,6 @@
 import {string, ValidationError, type Schema, type StringSchema} from 'yup';
 import {CatalogError} from './errors';
+import {removeUnstorableCharacters} from './normalizeText';
 
 /** Schemas use these as their yup messages, and forms map them to text. */
 export type FieldError =
@@ -27,6 +28,9 @@ export class InvalidFieldsError extends CatalogError {
 export function createTextSchema(max: number): StringSchema<string> {
   return string()
     .defined()
+    .transform(text =>
+      typeof text === 'string' ? removeUnstorableCharacters(text) : text,
+    )
     .trim()
     .max(max, {code: 'tooLong', max} satisfies FieldError);
 }

@@ -29,6 +29,7 @@ describe('search', () => {
     [{title: 'Mother’s garden'}, "mother's"],
     [{title: '神奈川沖浪裏'}, '浪'],
     [{artist: 'Hammershøi'}, 'hammershoi'],
+    [{medium: 'Water\u00adcolor'}, 'watercolor'],
     [{medium: '100% cotton'}, '0%'],
     [{notes: 'Lent to\nthe museum'}, 'museum'],
     [{inventoryNumber: 'INV-2024-0042'}, '0042'],

@@ -61,6 +61,15 @@ describe('editing', () => {
     expect(await getWorks(workIds)).toMatchObject([fields]);
   });
 
+  it.each([
+    ['a NUL character', 'Blue\0 Hour', 'Blue Hour'],
+    ['half of an emoji', `${'x'.repeat(199)}\ud83c`, 'x'.repeat(199)],
+  ])('keeps the rest of a title with %s', async (_name, title, expected) => {
+    const workIds = await addWorks({title});
+
+    expect(await getWorks(workIds)).toMatchObject([{title: expected}]);
+  });
+
   it('keeps the fields that an edit leaves out', async () => {
     const workIds = await addWorks({title: 'Iris', year: 1889, tags: ['oil']});
 
@@ -146,6 +155,19 @@ describe('inventory numbers', () => {
     await expect(edit).rejects.toMatchObject({
       clash: {otherWorkTitle: 'Iris', nextInventoryNumber: 'INV-2024-0002'},
     });
+  });
+
+  it.each([
+    ['en dashes', 'INV–2024–0001'],
+    ['non-breaking hyphens', 'INV\u20112024\u20110001'],
+    ['a zero-width space', 'INV-2024-0001\u200b'],
+    ['direction marks', '\u202aINV-2024-0001\u202c'],
+  ])('rejects a duplicate pasted with %s', async (_name, inventoryNumber) => {
+    await addWorks({inventoryNumber: 'INV-2024-0001'});
+
+    await expect(addWorks({inventoryNumber})).rejects.toThrow(
+      DuplicateInventoryNumberError,
+    );
   });
 
   it('gives a number to only one of two concurrent edits', async () => {

@@ -1,4 +1,4 @@
-import {getUniquenessKey} from '../normalizeText';
+import {getUniquenessKey, removeUnstorableCharacters} from '../normalizeText';
 
 /** Trims tags, and removes blank ones and case-insensitive duplicates. The first spelling stays. */
 export function normalizeTags(tags: string[]): string[] {
@@ -6,7 +6,7 @@ export function normalizeTags(tags: string[]): string[] {
   for (const tag of tags) {
     const key = getUniquenessKey(tag);
     if (key !== '' && !tagsByKey.has(key)) {
-      tagsByKey.set(key, tag.trim());
+      tagsByKey.set(key, removeUnstorableCharacters(tag).trim());
     }
   }
   return [...tagsByKey.values()];

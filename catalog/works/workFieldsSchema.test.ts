@@ -25,6 +25,7 @@ it.each([
   ['height', ' 29.7 ', 29.7],
   ['height', '.5', 0.5],
   ['height', '11 3/4', 11.75],
+  ['height', '11\u00a03/4', 11.75],
   ['height', '11-3/4', 11.75],
   ['height', '11¾', 11.75],
   ['height', '23 ⅝', 23.625],
@@ -50,6 +51,7 @@ it.each([
   ['currency', 'eur', 'EUR'],
   ['title', '  Iris ', 'Iris'],
   ['tags', ['Oil', ' oil ', '', 'ÉTÉ', 'été'], ['Oil', 'ÉTÉ']],
+  ['tags', ["Mia's", 'Mia’s', '\u200b', 'ink\ud83c'], ["Mia's", 'ink']],
 ])('reads %s %j as %j', (name, input, expected) => {
   expect(parseField(name, input)).toEqual(expected);
 });
