@@ -4,28 +4,43 @@ import {splitArtistName} from './splitArtistName';
 
 const ARTIST_PLACEHOLDER = 'the artist';
 
-function replaceIgnoringCase(
-  text: string,
-  searchTerms: string[],
-  replacement: string,
-): string {
-  const escapedTerms = searchTerms
+/** Returns a regular expression's source for `names` and their ASCII spellings, with any white space or none between words. */
+function getNamesExpression(names: string[]): string {
+  return [...names, ...names.map(convertToAscii)]
+    .map(name =>
+      name
+        .normalize('NFC')
+        .trim()
+        .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+        .replace(/\s+/g, '\\s*'),
+    )
     .filter(Boolean)
-    .map(term => term.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  return escapedTerms.length > 0
-    ? text.replace(new RegExp(escapedTerms.join('|'), 'gi'), replacement)
-    : text;
+    .join('|');
+}
+
+function replaceFullName(text: string, artist: string): string {
+  const {first, last} = splitArtistName(artist);
+  // A name of one word, such as Rose, can be an ordinary word in a title.
+  if (first === '') {
+    return text;
+  }
+  const expression = getNamesExpression([artist, `${first} ${last}`]);
+  return text
+    .normalize('NFC')
+    .replace(
+      new RegExp(`(?<![a-z])(${expression})(?![a-z])`, 'gi'),
+      ARTIST_PLACEHOLDER,
+    );
 }
 
 /** Also removes the inventory number, which often holds the artist's initials. */
 export function anonymizeWork(work: Work): Work {
-  // A name of one word, such as Rose, can be an ordinary word in a title.
-  const fullNames = /\s/.test(work.artist) ? [work.artist] : [];
   return {
     ...work,
     artist: '',
     inventoryNumber: null,
-    title: replaceIgnoringCase(work.title, fullNames, ARTIST_PLACEHOLDER),
+    title: replaceFullName(work.title, work.artist),
+    medium: replaceFullName(work.medium, work.artist),
   };
 }
 
@@ -34,9 +49,8 @@ export function anonymizeNamePattern(
   namePattern: string,
   artist: string,
 ): string {
-  const names = Object.values(splitArtistName(artist));
-  const spellings = [...names, ...names.map(convertToAscii)];
+  const expression = getNamesExpression(Object.values(splitArtistName(artist)));
   return mapLiteralText(namePattern, text =>
-    replaceIgnoringCase(text, spellings, ''),
+    text.normalize('NFC').replace(new RegExp(expression, 'gi'), ''),
   );
 }

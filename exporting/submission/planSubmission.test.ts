@@ -82,11 +82,30 @@ describe('anonymous mode', () => {
 
   it.each([
     ['Zoë Müller', 'Portrait of Zoë Müller', 'Portrait of the artist'],
+    ['Zoë Müller', 'Zoe Muller at 30', 'the artist at 30'],
+    ['Zoë Müller', 'Zoe\u0308\u00a0Mu\u0308ller at 30', 'the artist at 30'],
+    ['Cassatt, Mary', 'Mary Cassatt at 30', 'the artist at 30'],
+    ['葛飾 北斎', '葛飾北斎 at 30', 'the artist at 30'],
+    ['Al Green', 'Royal Greenhouse', 'Royal Greenhouse'],
     ['Rose', 'Rose Garden', 'Rose Garden'],
   ])('gives a work by %s titled %j the title %j', (artist, title, expected) => {
     const [{work}] = planWorks([{artist, title}], {isAnonymous: true});
 
     expect(work.title).toBe(expected);
+  });
+
+  it('removes a family name that the pattern spells without its space', () => {
+    const settings = {namePattern: 'vanGogh_{number}', isAnonymous: true};
+
+    expect(getFileName({artist: 'Vincent van Gogh'}, settings)).toBe('01.jpg');
+  });
+
+  it('removes the name from the medium', () => {
+    const [{work}] = planWorks([{medium: 'Linocut printed by Zoë Müller'}], {
+      isAnonymous: true,
+    });
+
+    expect(work.medium).toBe('Linocut printed by the artist');
   });
 });
 
