@@ -30,8 +30,8 @@ export class StorageFullError extends CatalogError {
 export class RawFileUnavailableError extends CatalogError {
   readonly name = 'RawFileUnavailableError';
 
-  constructor(rawPath: string, cause?: unknown) {
-    super(`Raw file ${rawPath} is not stored and was not downloaded`, {cause});
+  constructor(rawPath: string) {
+    super(`Raw file ${rawPath} is not stored and was not downloaded`);
   }
 }
 

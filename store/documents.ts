@@ -12,7 +12,6 @@ import {
   listDocuments,
   type SavedDocument,
 } from '../studio/documents/savedDocuments';
-import {assertEntitled} from '../studio/entitlement/entitlement';
 import {api, createQueryFn} from './api';
 
 const documentsApi = api.injectEndpoints({
@@ -40,10 +39,9 @@ const documentsApi = api.injectEndpoints({
       string,
       {request: DocumentRequest; control: TaskControl}
     >({
-      queryFn: createQueryFn(async (context, {request, control}) => {
-        await assertEntitled(context.catalog);
-        return createDocument(context, request, control);
-      }),
+      queryFn: createQueryFn((context, {request, control}) =>
+        createDocument(context, request, control),
+      ),
       // A certificate can add the artist's name to its work.
       invalidatesTags: ['Document', 'Work'],
     }),

@@ -4,6 +4,7 @@ import type {Catalog} from '../Catalog';
 import {RawFileUnavailableError} from '../errors';
 import {commitFiles} from '../files/commitFiles';
 import {getThumbnailPath} from '../files/paths';
+import {tryEnsureFile} from '../files/tryEnsureFile';
 import {getData} from '../records/readRecords';
 import {saveRecord} from '../records/writeRecords';
 import type {ImageVersion} from '../types';
@@ -11,19 +12,11 @@ import {getCorrectedOutput, getThumbnailOutput} from './renderOutputs';
 
 /** Downloads a raw file that is still only on the sync server. Throws `RawFileUnavailableError`. */
 export async function ensureRawFile(
-  {files, remoteLibrary}: Catalog,
+  catalog: Catalog,
   {rawPath}: Pick<ImageVersion, 'rawPath'>,
 ): Promise<void> {
-  if (await files.hasFile(rawPath)) {
-    return;
-  }
-  if (!remoteLibrary || !(await remoteLibrary.isSyncEnabled())) {
+  if (!(await tryEnsureFile(catalog, rawPath))) {
     throw new RawFileUnavailableError(rawPath);
-  }
-  try {
-    await remoteLibrary.downloadFile(rawPath);
-  } catch (error) {
-    throw new RawFileUnavailableError(rawPath, error);
   }
 }
 
@@ -41,29 +34,12 @@ async function renderVersion(
   return bytes;
 }
 
-/** Returns whether the sync server supplied the file. */
-async function tryDownloadFile(
-  {remoteLibrary}: Catalog,
-  path: string,
-): Promise<boolean> {
-  if (!remoteLibrary || !(await remoteLibrary.isSyncEnabled())) {
-    return false;
-  }
-  const [{status}] = await Promise.allSettled([
-    remoteLibrary.downloadFile(path),
-  ]);
-  return status === 'fulfilled';
-}
-
 /** Downloads a missing thumbnail, or else renders it again, which can change its bytes and so its path. */
 export async function ensureThumbnail(
   catalog: Catalog,
   version: ImageVersion,
 ): Promise<ImageVersion> {
-  if (
-    (await catalog.files.hasFile(version.thumbPath)) ||
-    (await tryDownloadFile(catalog, version.thumbPath))
-  ) {
+  if (await tryEnsureFile(catalog, version.thumbPath)) {
     return version;
   }
   const bytes = await renderVersion(catalog, version, getThumbnailOutput);

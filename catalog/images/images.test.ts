@@ -3,7 +3,11 @@ import {
   addWork,
   createTestCatalog,
 } from '../../test/createTestCatalog';
-import {RawFileUnavailableError, RecordNotFoundError} from '../errors';
+import {
+  RawFileUnavailableError,
+  RecordNotFoundError,
+  StorageFullError,
+} from '../errors';
 import {getFileHash} from '../files/paths';
 import {deleteStage} from '../stages/editStages';
 import {editWorks} from '../works/editWorks';
@@ -221,6 +225,15 @@ describe('missing files', () => {
 
     await expect(ensureRawFile(catalog, version)).rejects.toThrow(
       RawFileUnavailableError,
+    );
+  });
+
+  it('reports full storage as the cause of a failed download', async () => {
+    await catalog.files.deleteFile(version.rawPath);
+    enableSync(() => Promise.reject(new StorageFullError(0, undefined)));
+
+    await expect(ensureRawFile(catalog, version)).rejects.toThrow(
+      StorageFullError,
     );
   });
 

@@ -4,6 +4,7 @@ import {join} from 'node:path';
 import {createCatalog, type Catalog} from '../../catalog/Catalog';
 import {openDatabase} from '../../catalog/database/openDatabase';
 import {systemClock} from '../../services/Clock';
+import {saveEntitlement} from '../../studio/entitlement/entitlement';
 import {createTestConnection} from '../../test/createTestConnection';
 import {addSampleLibrary} from '../sampleLibrary';
 import {createNodeImageProcessor} from '../services/createNodeImageProcessor';
@@ -24,6 +25,11 @@ export async function createSampleCatalog(): Promise<SampleCatalog> {
     imageProcessor: await createNodeImageProcessor(files),
     clock: systemClock,
     createId: randomUUID,
+  });
+  await saveEntitlement(catalog, {
+    productId: 'sample',
+    expiresAt: null,
+    willRenew: true,
   });
   const workIds = await addSampleLibrary(catalog, async fileName =>
     URL.createObjectURL(

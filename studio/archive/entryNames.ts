@@ -3,18 +3,13 @@ import {
   deduplicateFileNames,
   sanitizeFileName,
 } from '../../exporting/fileNames';
+import {STAGE_KIND_NAMES} from '../documents/templates/documentText';
 import {MANIFEST_NAME} from './manifest';
 import type {WorkRecords} from './readLibrary';
 
 export const CSV_NAME = 'works.csv';
 
 const RESERVED_ROOT_NAMES = [MANIFEST_NAME, CSV_NAME, 'thumbnails'];
-const KIND_NAMES = {
-  stage: 'Stage',
-  back: 'Back',
-  signature: 'Signature',
-  detail: 'Detail',
-};
 /** Leaves room in a file name for the stage's name. */
 const MAX_TITLE_LENGTH = 40;
 
@@ -37,11 +32,11 @@ function shortenTitle(title: string): string {
 function getStageName(stages: Stage[], stageId: string | null): string {
   const stage = stages.find(({id}) => id === stageId);
   if (!stage) {
-    return KIND_NAMES.stage;
+    return STAGE_KIND_NAMES.stage;
   }
   const stageNumber =
     stages.filter(({kind}) => kind === stage.kind).indexOf(stage) + 1;
-  return stage.label || `${KIND_NAMES[stage.kind]} ${stageNumber}`;
+  return stage.label || `${STAGE_KIND_NAMES[stage.kind]} ${stageNumber}`;
 }
 
 /** Maps each storage path of a work to its name in the archive. */

@@ -4,6 +4,7 @@ import {parse} from 'papaparse';
 import {trashWorks} from '../../catalog/trash/trash';
 import {createMemoryArchiver} from '../../dev/services/createMemoryArchiver';
 import {TaskCancelledError} from '../../services/task';
+import {addCertificate} from '../../test/addCertificate';
 import {createStudioCatalog} from '../../test/createStudioCatalog';
 import {addStage, addWork} from '../../test/createTestCatalog';
 import {saveEntitlement, StudioRequiredError} from '../entitlement/entitlement';
@@ -80,6 +81,8 @@ it('lists the checksum of each file', async () => {
 
 it.each([
   [{title: '=SUM(A1)'}, {Title: "'=SUM(A1)"}],
+  [{inventoryNumber: '007'}, {'Inventory number': "'007"}],
+  [{title: '1984'}, {Title: '1984'}],
   [{edition: '3/25'}, {Edition: "'3/25"}],
   [{notes: 'Łódź, "two"\nlines'}, {Notes: 'Łódź, "two"\nlines'}],
   [
@@ -95,6 +98,28 @@ it.each([
     parse(strFromU8(entries['works.csv']), {header: true}).data[0],
   ).toMatchObject(expectedCells);
 });
+
+it.each([
+  ['raw file', 'Iris/Originals/Iris.jpg', 'raw'],
+  ['certificate', 'Iris/COA-2024-0A1B2C3D.pdf', 'certificates'],
+])(
+  'downloads a %s that only the sync server has',
+  async (_name, expectedName, directory) => {
+    await addCertificate(
+      catalog,
+      (await addWork(catalog, {title: 'Iris'})).work,
+    );
+    const [{path}] = await catalog.files.listFiles(directory);
+    await catalog.files.moveFile(path, 'server/file');
+    catalog.remoteLibrary = {
+      isSyncEnabled: async () => true,
+      downloadFile: targetPath =>
+        catalog.files.moveFile('server/file', targetPath),
+    };
+
+    expect(await exportEntryNames()).toContain(expectedName);
+  },
+);
 
 it('loads no image into memory', async () => {
   await addWork(catalog);

@@ -10,6 +10,7 @@ import {getStorageUsage} from '../../catalog/maintenance';
 import {EXPORTS_DIRECTORY} from '../../exporting/exportFiles';
 import type {Archiver} from '../../services/Archiver';
 import {reportProgress, type TaskControl} from '../../services/task';
+import {openDocument} from '../documents/documentFiles';
 import {assertEntitled} from '../entitlement/entitlement';
 import {assertFreeSpace} from './assertFreeSpace';
 import {CSV_NAME, getDirectoryNames, getEntryNames} from './entryNames';
@@ -35,6 +36,9 @@ async function completeFiles(
       ...version,
       data: await ensureRenderedFiles(catalog, version.data),
     });
+  }
+  for (const certificate of records.certificates) {
+    await openDocument(catalog, certificate.data.id);
   }
   return {...records, versions};
 }

@@ -44,13 +44,11 @@ function chooseAction(
   if (!localRow) {
     return 'add';
   }
-  if (localRow.purged) {
-    // Removing a stage, a link, a collection or a preset is a newer edit, and stands.
-    return findLocalRow('work', 'workId' in data ? data.workId : data.id)
-      ?.purged
-      ? 'revive'
-      : null;
+  const workId = 'workId' in data ? data.workId : data.id;
+  if (localRow.purged && findLocalRow('work', workId)?.purged) {
+    return 'revive';
   }
+  // Any other deletion competes by its time, like an edit.
   return updatedAt > localRow.updatedAt ? 'update' : null;
 }
 

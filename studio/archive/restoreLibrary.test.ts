@@ -4,27 +4,29 @@ import {
   deleteCollection,
   listCollections,
 } from '../../catalog/collections/collections';
-import {commitFiles} from '../../catalog/files/commitFiles';
-import {
-  getCertificatePath,
-  LIBRARY_DIRECTORIES,
-} from '../../catalog/files/paths';
+import {LIBRARY_DIRECTORIES} from '../../catalog/files/paths';
 import {selectRecords} from '../../catalog/records/readRecords';
-import {parseRecordData} from '../../catalog/records/recordSchemas';
 import {RECORD_DEFINITIONS} from '../../catalog/records/recordTypes';
-import {saveRecord} from '../../catalog/records/writeRecords';
 import {deleteStage} from '../../catalog/stages/editStages';
 import {purgeWorks} from '../../catalog/trash/purge';
 import {trashWorks} from '../../catalog/trash/trash';
 import {editWorks} from '../../catalog/works/editWorks';
 import {findWorkDetails} from '../../catalog/works/workDetails';
 import {createMemoryArchiver} from '../../dev/services/createMemoryArchiver';
+import {addCertificate} from '../../test/addCertificate';
 import {createStudioCatalog} from '../../test/createStudioCatalog';
 import {
   addStage,
   addWork,
+  createPlainImage,
   createTestCatalog,
 } from '../../test/createTestCatalog';
+import {
+  createDevicePair,
+  listAllRecords,
+  runCycles,
+} from '../../test/sync/createTestDevice';
+import {MemorySyncStore} from '../../test/sync/MemorySyncStore';
 import {savePreset} from '../presets/presets';
 import {InsufficientSpaceError} from './errors';
 import {exportLibrary} from './exportLibrary';
@@ -43,25 +45,6 @@ async function exportBytes(catalog) {
   );
 }
 
-function addCertificate(catalog, facts) {
-  const file = {bytes: strToU8('%PDF-1.7'), getPath: getCertificatePath};
-  return commitFiles(catalog, [file], (transaction, [pdfPath]) => {
-    const certificate = {
-      id: catalog.createId(),
-      workId: facts.id,
-      serial: 'COA-2024-0A1B2C3D',
-      issuedAt: transaction.now,
-      pdfPath,
-      facts,
-    };
-    return saveRecord(
-      transaction,
-      'certificate',
-      parseRecordData('certificate', certificate),
-    );
-  });
-}
-
 beforeEach(async () => {
   source = await createStudioCatalog();
   // Without Studio, because restoring is free.
@@ -71,7 +54,9 @@ beforeEach(async () => {
     inventoryNumber: 'A-1',
     tags: ['blue'],
   }));
-  secondVersion = await addStage(source, work.id);
+  // A plain JPEG can equal its corrected image, which would then stand in for a damaged original.
+  const pngBytes = await createPlainImage().png().toBuffer();
+  secondVersion = await addStage(source, work.id, 'stage', pngBytes);
   collection = await createCollection(source, 'Flowers');
   await editWorks(source, {
     workIds: [work.id],
@@ -214,6 +199,31 @@ it('brings back a work that was deleted for good, with its photos', async () => 
   expect(await source.files.hasFile(secondVersion.rawPath)).toBe(true);
 });
 
+it('adds a work to a collection again if the archive has the later edit', async () => {
+  await restoreBytes(target);
+  const removal = {workIds: [work.id], removedCollectionIds: [collection.id]};
+  await editWorks(target, removal);
+  await editWorks(source, removal);
+  await editWorks(source, {
+    workIds: [work.id],
+    addedCollectionIds: [collection.id],
+  });
+
+  await restoreBytes(target, await exportBytes(source));
+
+  expect((await findWorkDetails(target, work.id)).collections).toEqual([
+    collection,
+  ]);
+});
+
+it('supplies an original that the library refers to but lacks', async () => {
+  await source.files.deleteFile(secondVersion.rawPath);
+
+  await restoreBytes(source, archiveBytes, async ({hasChanges}) => hasChanges);
+
+  expect(await source.files.hasFile(secondVersion.rawPath)).toBe(true);
+});
+
 it('marks a shared inventory number as a conflict instead of renumbering', async () => {
   await addWork(target, {inventoryNumber: 'A-1'});
 
@@ -294,4 +304,33 @@ it('rejects an archive that does not fit', async () => {
   target.files.freeBytes = 1e6;
 
   await expect(restoreBytes(target)).rejects.toThrow(InsufficientSpaceError);
+});
+
+describe('with sync on', () => {
+  let phone;
+  let tablet;
+
+  beforeEach(async () => {
+    [phone, tablet] = await createDevicePair('direct', {
+      store: new MemorySyncStore(),
+    });
+    await restoreBytes(phone);
+    await runCycles(phone, tablet);
+  });
+
+  it('sends the restored records to another device', async () => {
+    expect(await listAllRecords(tablet)).toEqual(await listAllRecords(phone));
+  });
+
+  it('brings back on every device a work that was deleted for good', async () => {
+    await trashWorks(tablet, [work.id]);
+    await purgeWorks(tablet, [work.id]);
+    await runCycles(tablet, phone);
+
+    await restoreBytes(phone);
+    await runCycles(phone, tablet, phone, tablet);
+
+    expect((await findWorkDetails(tablet, work.id)).stages).toHaveLength(2);
+    expect(await tablet.files.listFiles('raw')).toHaveLength(2);
+  });
 });

@@ -2,6 +2,7 @@ import type {Catalog} from '../../catalog/Catalog';
 import {renameDuplicateCollections} from '../../catalog/collections/renameDuplicateCollections';
 import {runTransaction} from '../../catalog/database/runTransaction';
 import {runInTemporaryDirectory} from '../../catalog/files/commitFiles';
+import {RAW_PATH_PATTERN} from '../../catalog/files/paths';
 import {getFilePaths, type RecordType} from '../../catalog/records/recordTypes';
 import {
   getUnsentState,
@@ -11,6 +12,7 @@ import {
 import type {Archiver} from '../../services/Archiver';
 import type {FileStorage} from '../../services/FileStorage';
 import type {TaskControl} from '../../services/task';
+import {listRemotePaths} from '../../sync/cycle/downloadFiles';
 import {planRestore, type RecordChange} from './planRestore';
 import {unpackArchive, type UnpackedArchive} from './unpackArchive';
 
@@ -34,10 +36,23 @@ export interface RestoreRequest extends TaskControl {
   confirmRestore(summary: RestoreSummary): Promise<boolean>;
 }
 
+/** Returns the archived originals that the library refers to but lacks, as after an unfinished restore from the cloud. */
+async function listMissingOriginals(
+  catalog: Catalog,
+  {unpackedPaths}: UnpackedArchive,
+): Promise<string[]> {
+  const remotePaths = await listRemotePaths(catalog, 'originals');
+  return remotePaths.filter(path => unpackedPaths.has(path));
+}
+
 function summarizeChanges(
   {manifest}: UnpackedArchive,
   changes: RecordChange[],
+  missingPaths: string[],
 ): RestoreSummary {
+  const missingPhotoCount = missingPaths.filter(path =>
+    RAW_PATH_PATTERN.test(path),
+  ).length;
   const countChanges = (type: RecordType): number =>
     changes.filter(change => change.type === type).length;
   const updatedWorks = changes.filter(
@@ -45,16 +60,17 @@ function summarizeChanges(
   ).length;
   return {
     exportedAt: manifest.exportedAt,
-    hasChanges: changes.length > 0,
+    hasChanges: changes.length + missingPaths.length > 0,
     counts: {
       newWorks: countChanges('work') - updatedWorks,
       updatedWorks,
       unchangedWorks:
         manifest.records.filter(({type}) => type === 'work').length -
         countChanges('work'),
-      photos: countChanges('stage'),
+      photos: countChanges('stage') + missingPhotoCount,
       collections: countChanges('collection'),
-      certificates: countChanges('certificate'),
+      certificates:
+        countChanges('certificate') + missingPaths.length - missingPhotoCount,
       presets: countChanges('preset'),
     },
   };
@@ -63,11 +79,8 @@ function summarizeChanges(
 async function storeFiles(
   files: FileStorage,
   {unpackedPaths}: UnpackedArchive,
-  changes: RecordChange[],
+  requiredPaths: Set<string>,
 ): Promise<void> {
-  const requiredPaths = new Set(
-    changes.flatMap(({type, data}) => getFilePaths(type, data)),
-  );
   const movedPaths = new Map<string, string>();
   for (const [path, unpackedPath] of unpackedPaths) {
     if (!requiredPaths.has(path) || (await files.hasFile(path))) {
@@ -86,6 +99,7 @@ async function storeFiles(
 function applyArchive(
   catalog: Catalog,
   archive: UnpackedArchive,
+  missingPaths: string[],
 ): Promise<void> {
   return runTransaction(catalog, async transaction => {
     // Sync may have changed the library while the user read the summary.
@@ -106,7 +120,14 @@ function applyArchive(
       }
     }
     await renameDuplicateCollections(transaction);
-    await storeFiles(catalog.files, archive, changes);
+    const changedPaths = changes.flatMap(({type, data}) =>
+      getFilePaths(type, data),
+    );
+    await storeFiles(
+      catalog.files,
+      archive,
+      new Set([...changedPaths, ...missingPaths]),
+    );
   });
 }
 
@@ -128,11 +149,12 @@ export function restoreLibrary(
       catalog.database,
       archive.manifest.records,
     );
+    const missingPaths = await listMissingOriginals(catalog, archive);
     const isConfirmed = await confirmRestore(
-      summarizeChanges(archive, changes),
+      summarizeChanges(archive, changes, missingPaths),
     );
     if (isConfirmed) {
-      await applyArchive(catalog, archive);
+      await applyArchive(catalog, archive, missingPaths);
     }
     return isConfirmed;
   });

@@ -8,9 +8,13 @@ export interface WorkCsvRow extends WorkData {
 
 /** Excel turns text such as the edition 3/25 into a date, and the inventory number 007 into 7. */
 const NUMERIC_TEXT = /^[\d\s/.:-]+$/;
+/** Excel shows these unchanged. From 12 digits it uses scientific notation. */
+const PLAIN_INTEGER = /^[1-9]\d{0,10}$/;
 
 function keepAsText(text: string | null): string | null {
-  return text !== null && NUMERIC_TEXT.test(text) ? `'${text}` : text;
+  return text !== null && NUMERIC_TEXT.test(text) && !PLAIN_INTEGER.test(text)
+    ? `'${text}`
+    : text;
 }
 
 const COLUMNS: Record<string, (row: WorkCsvRow) => CsvCell> = {

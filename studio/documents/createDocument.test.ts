@@ -1,16 +1,16 @@
 import {getData, selectRecords} from '../../catalog/records/readRecords';
+import {InvalidFieldsError} from '../../catalog/validation';
 import {editWorks} from '../../catalog/works/editWorks';
 import {findWorkDetails} from '../../catalog/works/workDetails';
 import {nodeFontFiles} from '../../dev/services/nodeFonts';
+import {MissingImageError} from '../../exporting/errors';
 import {systemFallbackFonts} from '../../services/native/systemFallbackFonts';
 import {TaskCancelledError} from '../../services/task';
-import {
-  addStage,
-  addWork,
-  createTestCatalog,
-} from '../../test/createTestCatalog';
+import {createStudioCatalog} from '../../test/createStudioCatalog';
+import {addStage, addWork} from '../../test/createTestCatalog';
 import {DOCUMENT_OPTIONS} from '../../test/documents/documentWorks';
 import {readPageTexts} from '../../test/documents/readPdf';
+import {saveEntitlement, StudioRequiredError} from '../entitlement/entitlement';
 import {createDocument} from './createDocument';
 import {openDocument, shareDocument} from './documentFiles';
 import {
@@ -26,7 +26,7 @@ let catalog;
 let work;
 
 beforeEach(async () => {
-  catalog = await createTestCatalog();
+  catalog = await createStudioCatalog();
   ({work} = await addWork(catalog, {title: 'Iris', artist: 'Sample Artist'}));
 });
 
@@ -90,6 +90,21 @@ it('rejects a booklet of more than 200 works', async () => {
   await expect(result).rejects.toThrow(WorkCountError);
 });
 
+it('requires Studio', async () => {
+  await saveEntitlement(catalog, null);
+
+  await expect(addDocument('labels')).rejects.toThrow(StudioRequiredError);
+});
+
+it.each(['passport', 'specSheet', 'certificate', 'booklet'])(
+  'rejects a %s of a work whose image sync has not delivered',
+  async kind => {
+    await catalog.database.runStatement('DELETE FROM image_versions');
+
+    await expect(addDocument(kind)).rejects.toThrow(MissingImageError);
+  },
+);
+
 it('stores nothing when it is cancelled', async () => {
   const result = addDocument('certificate', {signal: AbortSignal.abort()});
 
@@ -145,6 +160,14 @@ describe('certificate', () => {
     await expect(addDocument('certificate', {artistName: ' '})).rejects.toThrow(
       MissingArtistError,
     );
+  });
+
+  it('rejects a name that is too long for a work', async () => {
+    await editWorks(catalog, {workIds: [work.id], fields: {artist: ''}});
+
+    const result = addDocument('certificate', {artistName: 'x'.repeat(121)});
+
+    await expect(result).rejects.toThrow(InvalidFieldsError);
   });
 
   it('stores the entered name in a work that has no artist', async () => {

@@ -2,7 +2,9 @@ import {replaceRow} from '../../catalog/database/columns';
 import {commitFiles} from '../../catalog/files/commitFiles';
 import {getDocumentPath} from '../../catalog/files/paths';
 import {listWorkDetails} from '../../catalog/works/workDetails';
+import {MissingImageError} from '../../exporting/errors';
 import type {TaskControl} from '../../services/task';
+import {assertEntitled} from '../entitlement/entitlement';
 import {MAX_DOCUMENT_WORK_COUNT, type DocumentRequest} from './DocumentRequest';
 import {getDocumentWork} from './documentWorks';
 import {WorkCountError} from './errors';
@@ -40,11 +42,16 @@ export async function createDocument(
   control: TaskControl = {},
 ): Promise<string> {
   const {catalog} = context;
+  await assertEntitled(catalog);
   const details = await listWorkDetails(catalog, request.workIds);
   const maxWorkCount =
     request.kind === 'certificate' ? 1 : MAX_DOCUMENT_WORK_COUNT;
   if (details.length === 0 || details.length > maxWorkCount) {
     throw new WorkCountError(details.length, maxWorkCount);
+  }
+  const incompleteDetails = details.find(({currentVersion}) => !currentVersion);
+  if (incompleteDetails && request.kind !== 'labels') {
+    throw new MissingImageError(incompleteDetails.work.title);
   }
   if (request.kind === 'certificate') {
     return issueCertificate(context, details[0], request.options, control);

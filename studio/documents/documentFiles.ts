@@ -1,4 +1,5 @@
 import type {Catalog} from '../../catalog/Catalog';
+import {tryEnsureFile} from '../../catalog/files/tryEnsureFile';
 import {EXPORTS_DIRECTORY} from '../../exporting/exportFiles';
 import {sanitizeFileName} from '../../exporting/fileNames';
 import type {ShareSheet} from '../../services/ShareSheet';
@@ -11,23 +12,14 @@ export async function openDocument(
   catalog: Catalog,
   documentId: string,
 ): Promise<SavedDocument> {
-  const {files, remoteLibrary} = catalog;
   const savedDocument = await getDocument(catalog, documentId);
   const {kind, path} = savedDocument;
-  if (await files.hasFile(path)) {
-    return savedDocument;
-  }
-  if (
-    kind !== 'certificate' ||
-    !remoteLibrary ||
-    !(await remoteLibrary.isSyncEnabled())
-  ) {
+  const isStored =
+    kind === 'certificate'
+      ? await tryEnsureFile(catalog, path)
+      : await catalog.files.hasFile(path);
+  if (!isStored) {
     throw new DocumentFileUnavailableError(path);
-  }
-  try {
-    await remoteLibrary.downloadFile(path);
-  } catch (error) {
-    throw new DocumentFileUnavailableError(path, error);
   }
   return savedDocument;
 }

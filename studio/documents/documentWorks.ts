@@ -7,22 +7,11 @@ import {getThumbnailOutput} from '../../catalog/images/renderOutputs';
 import {getData} from '../../catalog/records/readRecords';
 import type {ImageVersion} from '../../catalog/types';
 import type {StageDetails, WorkDetails} from '../../catalog/works/workDetails';
-import {
-  FULL_FRAME,
-  NEUTRAL_ADJUSTMENTS,
-  type Correction,
-  type Size,
-} from '../../imaging/types';
+import {NEUTRAL_CORRECTION, type Size} from '../../imaging/types';
 import {STAGE_KIND_NAMES} from './templates/documentText';
 import type {CaptionedImage, DocumentImage, DocumentWork} from './types';
 
 const JPEG_QUALITY = 85;
-
-const NO_CORRECTION: Correction = {
-  ...NEUTRAL_ADJUSTMENTS,
-  corners: FULL_FRAME,
-  rotationDegrees: 0,
-};
 
 function getDocumentImage({
   id,
@@ -74,7 +63,7 @@ export async function loadVersionJpeg(
   }
   const [jpeg] = await catalog.imageProcessor.renderCorrected(
     path,
-    NO_CORRECTION,
+    NEUTRAL_CORRECTION,
     [{size, encoding: {format: 'jpeg', quality: JPEG_QUALITY}}],
   );
   return jpeg;

@@ -17,7 +17,7 @@ export class WorkCountError extends Error {
 export class DocumentFileUnavailableError extends Error {
   readonly name = 'DocumentFileUnavailableError';
 
-  constructor(path: string, cause?: unknown) {
-    super(`Document ${path} is not stored and was not downloaded`, {cause});
+  constructor(path: string) {
+    super(`Document ${path} is not stored and was not downloaded`);
   }
 }

@@ -1,15 +1,22 @@
+import {object} from 'yup';
 import {commitFiles} from '../../catalog/files/commitFiles';
 import {getCertificatePath} from '../../catalog/files/paths';
 import {getData} from '../../catalog/records/readRecords';
 import {saveRecord} from '../../catalog/records/writeRecords';
 import type {CertifiedFacts} from '../../catalog/types';
+import {createTextSchema, parseFields} from '../../catalog/validation';
 import type {WorkDetails} from '../../catalog/works/workDetails';
+import {MAX_TEXT_LENGTHS} from '../../catalog/works/workFieldsSchema';
 import type {TaskControl} from '../../services/task';
 import type {CertificateOptions} from './DocumentRequest';
 import {getDocumentWork} from './documentWorks';
 import {MissingArtistError} from './errors';
 import {renderDocument, type DocumentContext} from './renderDocument';
 import {layOutCertificate} from './templates/certificate';
+
+const artistSchema = object({
+  artist: createTextSchema(MAX_TEXT_LENGTHS.artist),
+});
 
 /** The year is local, like the printed issue date. */
 function formatSerial(certificateId: string, issueDate: Date): string {
@@ -43,7 +50,9 @@ export async function issueCertificate(
 ): Promise<string> {
   const {catalog} = context;
   const workId = details.work.id;
-  const artist = details.work.artist || artistName.trim();
+  const {artist} = parseFields(artistSchema, {
+    artist: details.work.artist || artistName,
+  });
   if (!artist) {
     throw new MissingArtistError(workId);
   }

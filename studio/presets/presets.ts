@@ -1,5 +1,6 @@
 import type {Catalog} from '../../catalog/Catalog';
 import {runTransaction} from '../../catalog/database/runTransaction';
+import {compareNames} from '../../catalog/normalizeText';
 import {selectData} from '../../catalog/records/readRecords';
 import {parseRecordData} from '../../catalog/records/recordSchemas';
 import {purgeRecords, saveRecord} from '../../catalog/records/writeRecords';
@@ -13,7 +14,7 @@ export async function listPresets({
   database,
 }: Catalog): Promise<MetadataPreset[]> {
   const presets = await selectData(database, 'preset');
-  return presets.sort((first, second) => first.name.localeCompare(second.name));
+  return presets.sort(compareNames);
 }
 
 export async function savePreset(

@@ -12,6 +12,7 @@ import {
   pressControl,
 } from '../app/interactions';
 import {createTestPhone, launchApp} from '../app/launchApp';
+import {grantStudio} from '../createStudioCatalog';
 import {addWork} from '../createTestCatalog';
 import {DOCUMENT_OPTIONS} from '../documents/documentWorks';
 import {readPageTexts} from '../documents/readPdf';
@@ -37,12 +38,18 @@ async function openStudioDocument(name) {
   await pressControl(name);
 }
 
-async function launchWithSavedDocument() {
+/** The store has no subscription, so Studio ends when the app launches. */
+async function addSavedDocument(kind) {
+  await grantStudio(phone.catalog);
   await createDocument(phone, {
-    kind: 'labels',
+    kind,
     workIds: [work.id],
     options: DOCUMENT_OPTIONS,
   });
+}
+
+async function launchWithSavedDocument() {
+  await addSavedDocument('labels');
   await launchApp(phone);
   await openSection('Studio');
   await pressControl(/^Saved documents/);
@@ -70,11 +77,7 @@ describe('certificate', () => {
   });
 
   it('warns that the work already has one', async () => {
-    await createDocument(phone, {
-      kind: 'certificate',
-      workIds: [work.id],
-      options: DOCUMENT_OPTIONS,
-    });
+    await addSavedDocument('certificate');
     await openStudioDocument('Certificate of authenticity');
 
     await pressControl(/^Iris/);
