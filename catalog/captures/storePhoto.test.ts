@@ -98,3 +98,17 @@ it('refuses a file over 200 MB without reading it', async () => {
 
   expect(readBytes).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['camera', true],
+  ['import', false],
+])(
+  'analyzes a photo from the source %s with isFromCamera %s',
+  async (source, isFromCamera) => {
+    const analyzePhoto = jest.spyOn(catalog.imageProcessor, 'analyzePhoto');
+
+    const {rawPath} = await addPendingCapture(catalog, {source});
+
+    expect(analyzePhoto).toHaveBeenCalledWith(rawPath, {isFromCamera});
+  },
+);

@@ -35,7 +35,10 @@ export interface NewPhoto
 }
 
 /** Consumes the picker's or camera's file, which may hold a location. */
-export function readTemporaryFile(catalog: Catalog, uri: string): Promise<Uint8Array> {
+export function readTemporaryFile(
+  catalog: Catalog,
+  uri: string,
+): Promise<Uint8Array> {
   const {files} = catalog;
   return runInTemporaryDirectory(catalog, async directory => {
     const path = `${directory}/photo`;
@@ -98,10 +101,12 @@ async function createPendingCapture(
 
 async function analyzeCapture(
   catalog: Catalog,
-  {id, rawPath}: PendingCapture,
+  {id, rawPath, source}: PendingCapture,
   fallbackCorners: Quad | null,
 ): Promise<PendingCapture> {
-  const analysis = await catalog.imageProcessor.analyzePhoto(rawPath);
+  const analysis = await catalog.imageProcessor.analyzePhoto(rawPath, {
+    isFromCamera: source === 'camera',
+  });
   const corners =
     analysis.hasUncertainCorners && fallbackCorners
       ? fallbackCorners
