@@ -128,6 +128,13 @@ function layOutStatement(
   ).map(page => positionBlock(page, STATEMENT_MARGIN_PT));
 }
 
+/** Without its label, an edition such as 3/25 reads as a date or a page number. */
+function formatEdition(edition: string): string {
+  return /^\d+\s*(\/|of)/.test(edition)
+    ? `${DOCUMENT_TEXT.edition} ${edition}`
+    : edition;
+}
+
 function layOutWork(
   shaper: TextShaper,
   work: DocumentWork,
@@ -136,7 +143,11 @@ function layOutWork(
   const frame = getCenteredFrame(paper);
   // The cover and each footer already name the booklet's own artist.
   const artist = work.artist === artistName ? '' : work.artist;
-  const details = [work.medium, formatDimensions(work), work.edition]
+  const details = [
+    work.medium,
+    formatDimensions(work),
+    formatEdition(work.edition),
+  ]
     .filter(Boolean)
     .join('\n');
   const price = includesPrice ? formatPrice(work) : '';

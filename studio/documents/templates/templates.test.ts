@@ -243,6 +243,14 @@ describe('booklet', () => {
     ]);
   });
 
+  it('labels a numbered edition', async () => {
+    const [, page] = await renderTexts('booklet', [
+      {...TYPICAL_WORK, edition: '3/25'},
+    ]);
+
+    expect(page).toContain('Edition 3/25');
+  });
+
   it('puts the statement between the cover and the works', async () => {
     const pages = await renderTexts('booklet', works, {
       statement: 'I paint water.',
