@@ -70,11 +70,9 @@ export function getSortKey(text: string): string {
     .replace(/\d+/g, digits => digits.padStart(SORTED_NUMBER_DIGITS, '0'));
 }
 
-export function compareNames(
-  first: {name: string},
-  second: {name: string},
-): number {
-  const firstKey = getSortKey(first.name);
-  const secondKey = getSortKey(second.name);
-  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+export function sortByName<Item extends {name: string}>(items: Item[]): Item[] {
+  return items
+    .map(item => ({item, key: getSortKey(item.name)}))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({item}) => item);
 }

@@ -2,6 +2,7 @@ import {
   createCollection,
   deleteCollection,
   findCollection,
+  listCollectionNames,
   listCollections,
   renameCollection,
   type CollectionRename,
@@ -14,6 +15,7 @@ export const {
   useCreateCollectionMutation,
   useDeleteCollectionMutation,
   useFindCollectionQuery,
+  useListCollectionNamesQuery,
   useListCollectionsQuery,
   useRenameCollectionMutation,
 } = api.injectEndpoints({
@@ -21,6 +23,10 @@ export const {
     listCollections: build.query<CollectionSummary[], void>({
       queryFn: createQueryFn(({catalog}) => listCollections(catalog)),
       providesTags: ['Collection', 'Work'],
+    }),
+    listCollectionNames: build.query<Collection[], void>({
+      queryFn: createQueryFn(({catalog}) => listCollectionNames(catalog)),
+      providesTags: ['Collection'],
     }),
     findCollection: build.query<Collection | null, string>({
       queryFn: createQueryFn(({catalog}, collectionId) =>

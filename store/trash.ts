@@ -1,3 +1,4 @@
+import {countTrash} from '../catalog/trash/countTrash';
 import {purgeWorks} from '../catalog/trash/purge';
 import {
   listTrash,
@@ -9,6 +10,7 @@ import {
 import {api, createQueryFn} from './api';
 
 export const {
+  useCountTrashQuery,
   useListTrashQuery,
   usePurgeWorksMutation,
   useRestoreWorksMutation,
@@ -17,6 +19,10 @@ export const {
   endpoints: build => ({
     listTrash: build.query<TrashTile[], void>({
       queryFn: createQueryFn(({catalog}) => listTrash(catalog)),
+      providesTags: ['Work'],
+    }),
+    countTrash: build.query<number, void>({
+      queryFn: createQueryFn(({catalog}) => countTrash(catalog)),
       providesTags: ['Work'],
     }),
     trashWorks: build.mutation<void, string[]>({

@@ -8,6 +8,7 @@ import {
   createCollection,
   deleteCollection,
   filterCollections,
+  listCollectionNames,
   listCollections,
   renameCollection,
 } from './collections';
@@ -37,6 +38,17 @@ async function listNames(search = '') {
 it('lists an empty collection without covers', async () => {
   expect(await listCollections(catalog)).toEqual([
     {...collection, workCount: 0, covers: []},
+  ]);
+});
+
+it('orders names without regard to case and accents', async () => {
+  await createCollection(catalog, 'figures');
+  await createCollection(catalog, 'Drawings');
+
+  expect(await listCollectionNames(catalog)).toMatchObject([
+    {name: 'Drawings'},
+    {name: 'Études'},
+    {name: 'figures'},
   ]);
 });
 

@@ -2,7 +2,7 @@ import type {Catalog} from '../Catalog';
 import {runTransaction, type Transaction} from '../database/runTransaction';
 import {DuplicateCollectionNameError} from '../errors';
 import {nameSchema} from '../nameSchemas';
-import {compareNames, getUniquenessKey, matchesSearch} from '../normalizeText';
+import {getUniquenessKey, matchesSearch, sortByName} from '../normalizeText';
 import {getData, selectData} from '../records/readRecords';
 import {purgeRecords, saveRecord} from '../records/writeRecords';
 import type {Collection, Thumbnail} from '../types';
@@ -43,9 +43,16 @@ export async function listCollections(
   const rows = await catalog.database.selectRows<
     Collection & {workCount: number; covers: string}
   >(SELECT_SUMMARIES);
-  return rows
-    .map(row => ({...row, covers: JSON.parse(row.covers).filter(Boolean)}))
-    .sort(compareNames);
+  return sortByName(
+    rows.map(row => ({...row, covers: JSON.parse(row.covers).filter(Boolean)})),
+  );
+}
+
+/** Like `listCollections` without counts and covers, so it reads no work. */
+export async function listCollectionNames(
+  catalog: Catalog,
+): Promise<Collection[]> {
+  return sortByName(await selectData(catalog.database, 'collection'));
 }
 
 export function filterCollections(

@@ -2,7 +2,7 @@ import type {Catalog} from '../Catalog';
 import {decodeRow, JSON_LIST, type SqlRow} from '../database/columns';
 import type {SqlExecutor} from '../database/openDatabase';
 import {RecordNotFoundError} from '../errors';
-import {compareNames} from '../normalizeText';
+import {sortByName} from '../normalizeText';
 import {selectData} from '../records/readRecords';
 import {RECORD_DEFINITIONS} from '../records/recordTypes';
 import type {
@@ -135,9 +135,11 @@ async function selectWorkDetails(
       work,
       stagesByWorkId.get(work.id) ?? [],
       versionsByWorkId.get(work.id) ?? [],
-      (linksByWorkId.get(work.id) ?? [])
-        .flatMap(link => collectionsById.get(link.collectionId) ?? [])
-        .sort(compareNames),
+      sortByName(
+        (linksByWorkId.get(work.id) ?? []).flatMap(
+          link => collectionsById.get(link.collectionId) ?? [],
+        ),
+      ),
     ),
   );
 }

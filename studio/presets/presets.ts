@@ -1,6 +1,6 @@
 import type {Catalog} from '../../catalog/Catalog';
 import {runTransaction} from '../../catalog/database/runTransaction';
-import {compareNames} from '../../catalog/normalizeText';
+import {sortByName} from '../../catalog/normalizeText';
 import {selectData} from '../../catalog/records/readRecords';
 import {parseRecordData} from '../../catalog/records/recordSchemas';
 import {purgeRecords, saveRecord} from '../../catalog/records/writeRecords';
@@ -13,8 +13,7 @@ export type PresetDraft = Omit<MetadataPreset, 'id'> & {id?: string};
 export async function listPresets({
   database,
 }: Catalog): Promise<MetadataPreset[]> {
-  const presets = await selectData(database, 'preset');
-  return presets.sort(compareNames);
+  return sortByName(await selectData(database, 'preset'));
 }
 
 export async function savePreset(
