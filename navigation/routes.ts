@@ -49,7 +49,11 @@ export interface RouteParams {
   /** `onEntitled` continues the action that needed Studio, after the Paywall has closed. */
   Paywall: {onEntitled?: () => void};
   Presets: undefined;
-  PresetForm: {preset: PresetDraft};
+  /** `onSave` receives the saved fields, for a form that applies the new preset at once. */
+  PresetForm: {
+    preset: PresetDraft;
+    onSave?: (fields: PresetDraft['fields']) => void;
+  };
 
   Studio: undefined;
   ScanLabel: undefined;

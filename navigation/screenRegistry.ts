@@ -95,7 +95,7 @@ export const screenRegistry: ScreenRegistry = {
   SavedDocuments: {Component: SavedDocuments, presentation: 'push'},
   ScanLabel: {Component: ScanLabel, presentation: 'modal', isAlwaysDark: true},
 
-  RestoreArchive: {Component: RestoreArchive, presentation: 'push'},
+  RestoreArchive: {Component: RestoreArchive, presentation: 'modal'},
 
   ConflictReview: {Component: ConflictReview, presentation: 'sheet'},
   DuplicateNumbers: {Component: DuplicateNumbers, presentation: 'push'},

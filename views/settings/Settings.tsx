@@ -9,7 +9,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {DefaultsSection} from './DefaultsSection';
 import {LibrarySection} from './LibrarySection';
 import {messages} from './messages';
-import {StudioRow} from './StudioRow';
+import {SubscriptionRow} from './SubscriptionRow';
 
 export function Settings(): ReactElement {
   const {formatMessage} = useIntl();
@@ -21,7 +21,7 @@ export function Settings(): ReactElement {
       <DefaultsSection />
       <LibrarySection />
       <ListGroup>
-        <StudioRow />
+        <SubscriptionRow />
         <ListRow
           title={formatMessage(messages.about)}
           onPress={() => openScreen('About')}

@@ -7,7 +7,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useGetStudioStatusQuery} from '../../store/entitlement';
 import {messages, studioStatusMessages} from './messages';
 
-export function StudioRow(): ReactElement {
+export function SubscriptionRow(): ReactElement {
   const {formatMessage} = useIntl();
   const {billing} = useServices();
   const {openScreen} = useNavigation();
