@@ -196,11 +196,11 @@ export const messages = {
   exposure: {id: 'capture.exposure', defaultMessage: 'Exposure'},
   exposureEv: {
     id: 'capture.exposureEv',
-    defaultMessage: '{value, number, ::.0 sign-except-zero} EV',
+    defaultMessage: '{sign}{magnitude, number, ::.0} EV',
   },
   exposureIndex: {
     id: 'capture.exposureIndex',
-    defaultMessage: '{value, number, ::sign-except-zero}',
+    defaultMessage: '{sign}{magnitude, number}',
   },
   lens: {id: 'capture.lens', defaultMessage: 'Lens'},
   zoomFactor: {
@@ -251,7 +251,7 @@ export const messages = {
   whiteBalanceValue: {
     id: 'capture.whiteBalanceValue',
     defaultMessage:
-      '{whiteTemp, number, ::@@@} K, tint {whiteTint, number, ::sign-except-zero}',
+      '{whiteTemp, number, ::@@@} K, tint {sign}{magnitude, number}',
   },
   whiteBalanceAutomatic: {
     id: 'capture.whiteBalanceAutomatic',

@@ -5,6 +5,7 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {ToggleRow} from '../../../components/lists/ToggleRow';
 import {SheetTitle} from '../../../components/sheets/SheetTitle';
 import {TextButton} from '../../../components/TextButton';
+import {formatSign} from '../../../helpers/formatSign';
 import {selectSessionWhiteBalance} from '../../../store/captureSession';
 import {useStoreDispatch, useStoreSelector} from '../../../store/hooks';
 import {selectAllSettings, updateSettings} from '../../../store/settings';
@@ -33,7 +34,7 @@ export function CaptureSettings({
   const {formatMessage} = useIntl();
   const dispatch = useStoreDispatch();
   const settings = useStoreSelector(selectAllSettings);
-  const whiteBalance = useStoreSelector(selectSessionWhiteBalance);
+  const whiteBalance = useStoreSelector(selectSessionWhiteBalance)?.correction;
   return (
     <>
       <SheetTitle title={formatMessage(messages.settings)} />
@@ -54,7 +55,9 @@ export function CaptureSettings({
           description={
             whiteBalance
               ? formatMessage(messages.whiteBalanceValue, {
-                  ...whiteBalance.correction,
+                  whiteTemp: whiteBalance.whiteTemp,
+                  sign: formatSign(whiteBalance.whiteTint),
+                  magnitude: Math.abs(whiteBalance.whiteTint),
                 })
               : formatMessage(messages.whiteBalanceAutomatic)
           }

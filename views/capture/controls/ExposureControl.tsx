@@ -5,6 +5,7 @@ import {Icon} from '../../../components/Icon';
 import {Slider} from '../../../components/Slider';
 import {Text} from '../../../components/Text';
 import {restartCountdown} from '../../../guidance/guidanceState';
+import {formatSign} from '../../../helpers/formatSign';
 import {spacing} from '../../../helpers/theme';
 import type {ExposureRange} from '../../../services/Camera';
 import {messages} from '../messages';
@@ -25,7 +26,7 @@ export function ExposureControl({
   const guidanceStore = useGuidanceStore();
   const valueText = formatMessage(
     range.unit === 'ev' ? messages.exposureEv : messages.exposureIndex,
-    {value},
+    {sign: formatSign(value), magnitude: Math.abs(value)},
   );
 
   function changeExposure(nextValue: number): void {
