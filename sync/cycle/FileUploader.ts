@@ -1,10 +1,15 @@
-import {getFileHash} from '../../catalog/files/paths';
+import {THUMBNAIL_PATH_PATTERN, getFileHash} from '../../catalog/files/paths';
 import {hasStatusCode} from '../errors';
 import type {SyncSession} from './SyncSession';
 
-/** A `refused` file is damaged or too large. A `missing` one is on neither the device nor the server. */
-type UploadOutcome =
-  'stored' | 'awaitingWifi' | 'refused' | 'missing' | 'failed';
+/** A `refused` file is damaged or too large. A missing one is on neither the device nor the server. */
+export type UploadOutcome =
+  | 'stored'
+  | 'awaitingWifi'
+  | 'refused'
+  | 'missingOriginal'
+  | 'missingThumbnail'
+  | 'failed';
 
 /** Uploads the files of one cycle. After a failed request it makes no more, and keeps the error. */
 export class FileUploader {
@@ -39,7 +44,9 @@ export class FileUploader {
       return 'stored';
     }
     if (!(await catalog.files.hasFile(path))) {
-      return 'missing';
+      return THUMBNAIL_PATH_PATTERN.test(path)
+        ? 'missingThumbnail'
+        : 'missingOriginal';
     }
     await transport.uploadFile(getFileHash(path), path);
     return 'stored';

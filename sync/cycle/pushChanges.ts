@@ -1,5 +1,4 @@
 import type {Transaction} from '../../catalog/database/runTransaction';
-import {purgeRecords} from '../../catalog/records/writeRecords';
 import {hasStatusCode} from '../errors';
 import {MAX_PUSH_RECORD_COUNT} from '../protocol/limits';
 import {
@@ -16,10 +15,11 @@ import {
   listUnsentRecords,
   markApplied,
 } from '../storage/unsentRecords';
-import {FileUploader} from './FileUploader';
+import {FileUploader, type UploadOutcome} from './FileUploader';
 import type {SyncSession} from './SyncSession';
 import {applyRemoteRecord} from './applyRemoteRecord';
 import {commitChanges} from './commitChanges';
+import {acceptPurge, repairThumbnail} from './repairMissingFiles';
 
 /** A photo is restorable only once its record is pushed, so records do not wait for many uploads. */
 const MAX_FILE_RECORDS_PER_BATCH = 10;
@@ -63,10 +63,7 @@ export async function pushChanges(session: SyncSession): Promise<PushOutcome> {
   await visitUnsentRecords(session, async ({record, uploadPaths}) => {
     const uploadOutcome = await uploader.uploadFiles(uploadPaths);
     outcome.awaitingWifiCount += Number(uploadOutcome === 'awaitingWifi');
-    if (
-      uploadOutcome === 'refused' ||
-      (uploadOutcome === 'missing' && !(await acceptPurge(session, record)))
-    ) {
+    if (!(await repairRecord(session, record, uploadOutcome))) {
       outcome.rejectedCount += 1;
     }
     if (uploadOutcome !== 'stored') {
@@ -90,28 +87,20 @@ export async function pushChanges(session: SyncSession): Promise<PushOutcome> {
   return outcome;
 }
 
-/**
- * Abandons the attempt to bring back a purged work's child whose file no longer exists anywhere.
- * Returns false for any other record.
- */
-async function acceptPurge(
+/** Returns false if the record has a refused or missing file that cannot be repaired. */
+async function repairRecord(
   session: SyncSession,
-  {type, id}: PushedRecord,
+  record: PushedRecord,
+  uploadOutcome: UploadOutcome,
 ): Promise<boolean> {
-  let paths: string[] = [];
-  if (type !== 'conflict') {
-    await commitChanges(session, async (transaction, releasedPaths) => {
-      paths = await purgeRecords(
-        transaction,
-        type,
-        "id = ? AND writeReason = 'resend' AND baseRevision > 0",
-        [id],
-        'workPurge',
-      );
-      releasedPaths.push(...paths);
-    });
+  switch (uploadOutcome) {
+    case 'missingThumbnail':
+      return repairThumbnail(session, record);
+    case 'missingOriginal':
+      return acceptPurge(session, record);
+    default:
+      return uploadOutcome !== 'refused';
   }
-  return paths.length > 0;
 }
 
 function isBatchFull(batch: PushedRecord[]): boolean {

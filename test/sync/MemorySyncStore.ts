@@ -162,12 +162,6 @@ export class MemorySyncStore implements SyncStore {
 
   async checkHealth(): Promise<void> {}
 
-  listFileHashes(): string[] {
-    return [...this.librariesById.values()].flatMap(({files}) => [
-      ...files.keys(),
-    ]);
-  }
-
   /** Takes a backup, and returns the function that restores it. */
   createBackup(): () => void {
     const backup = copyLibraries(this.librariesById);

@@ -40,19 +40,25 @@ function findLostEdits({records, losers}, history) {
  * The exception is a photo with no copy left: the editing device had not downloaded it, the purge
  * deleted it from the others, and the rollback deleted it from the server.
  */
-function listRecoverableStages(work, history) {
+async function listRecoverableStages(device, work, history) {
+  const {transport} = await device.engine.openSession();
   const tokens = work.notes
     .split(' ')
     .filter(token => !history.isDiscarded(token));
-  return history.stagesAtEdits.filter(
-    ({token, remoteHash}) =>
-      tokens.includes(token) && !history.rolledBackHashes.includes(remoteHash),
-  );
+  const stages = [];
+  for (const stage of history.stagesAtEdits.filter(({token}) =>
+    tokens.includes(token),
+  )) {
+    if (!stage.remoteHash || (await transport.hasFile(stage.remoteHash))) {
+      stages.push(stage);
+    }
+  }
+  return stages;
 }
 
-function listExpectedStageIds(work, history) {
+async function listExpectedStageIds(device, work, history) {
   const stages = history.purgedWorkIds.has(work.id)
-    ? listRecoverableStages(work, history)
+    ? await listRecoverableStages(device, work, history)
     : history.stages.filter(({workId}) => workId === work.id);
   return stages
     .map(({id}) => id)
@@ -62,7 +68,7 @@ function listExpectedStageIds(work, history) {
 async function findLostPhotos(device, {details}, history) {
   const violations = [];
   for (const {work, stages} of details) {
-    for (const stageId of listExpectedStageIds(work, history)) {
+    for (const stageId of await listExpectedStageIds(device, work, history)) {
       const stage = stages.find(({id}) => id === stageId);
       if (!stage || !(await device.files.hasFile(stage.version.rawPath))) {
         violations.push(

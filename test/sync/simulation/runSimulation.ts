@@ -118,6 +118,7 @@ async function runDevices(seed, connections) {
         createId: random.createId,
         database: await openDatabase(connection),
         files: new MemoryFileStorage(),
+        imageProcessor: {renderCorrected: async path => [Buffer.from(path)]},
       }),
       store,
       sendRequest,
@@ -140,11 +141,7 @@ async function runDevices(seed, connections) {
       restoreBackup = store.createBackup();
     }
     if (step === rollbackStep) {
-      const hashes = store.listFileHashes();
       restoreBackup();
-      history.rolledBackHashes = hashes.filter(
-        hash => !store.listFileHashes().includes(hash),
-      );
     }
     await runStep();
   }

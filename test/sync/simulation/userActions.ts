@@ -33,8 +33,6 @@ export class UserHistory {
   /** For each token in a work's notes, the stages that the work had on the editing device. */
   stagesAtEdits = [];
   workIdsByLabelToken = new Map();
-  /** Files that the server lost in its rollback. */
-  rolledBackHashes = [];
   stages = [];
   deletedStageIds = new Set();
   purgedWorkIds = new Set();
