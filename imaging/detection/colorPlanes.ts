@@ -13,11 +13,11 @@ export const LUMA_OFFSET_LEVELS = 20;
 /** A typical shadow keeps at least this fraction of the luma of the lit surface. */
 export const MIN_SHADOW_RATIO = 0.35;
 /** Widths of the luma ratio ranges over which the shadow likelihood falls to 0. */
-const DARK_RATIO_FALLOFF = 0.2;
+const DARK_RATIO_FALLOFF = 0.25;
 const LIGHT_RATIO_FALLOFF = 0.08;
 /** Chromaticity shift tolerated per unit of darkening, because ambient light tints a shadow. */
-const SHADOW_TINT = 0.4;
-const CHROMATICITY_NOISE = 0.05;
+const SHADOW_TINT = 0.6;
+const CHROMATICITY_NOISE = 0.08;
 /** The multiple of the tolerated shift at which the shadow likelihood is 0. */
 const MAX_TINT_RATIO = 1.5;
 

@@ -1,11 +1,18 @@
 import type {Point} from '../types';
-import {getBackgroundLikelihood, type BackgroundModel} from './backgroundModel';
+import {
+  createBackgroundModel,
+  getBackgroundLikelihood,
+  type BackgroundModel,
+} from './backgroundModel';
 import {getColorDistance, type ColorPlanes} from './colorPlanes';
+import type {EdgeMap} from './findEdges';
+import type {EdgeLine} from './findLines';
 import type {Line} from './lineGeometry';
 import {createPrefixSums} from './prefixSums';
 import {
   COLOR_OFFSET_PX,
   SAMPLE_SPACING_PX,
+  sampleLine,
   shiftPixels,
   type LineSamples,
 } from './sampleLine';
@@ -64,8 +71,7 @@ function measureContrasts(
   });
 }
 
-/** Returns two traces, one for each side of `line` on which the work may lie. */
-export function createTraces(
+function createTracePair(
   image: ColorPlanes,
   model: BackgroundModel,
   line: Line,
@@ -95,4 +101,17 @@ export function createTraces(
       ),
     };
   });
+}
+
+/** Returns two traces per line, one for each side on which the work may lie. */
+export function createTraces(
+  image: ColorPlanes,
+  edges: EdgeMap,
+  lines: EdgeLine[],
+): Trace[] {
+  'worklet';
+  const model = createBackgroundModel(image);
+  return lines.flatMap(line =>
+    createTracePair(image, model, line, sampleLine(image, edges, line)),
+  );
 }

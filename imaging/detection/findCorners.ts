@@ -23,9 +23,9 @@ const MAX_OUTSIDE_PX = 4;
 /** Lengths over which support is averaged, as fractions of the image scale. */
 const GAP_WINDOW_FRACTION = 0.035;
 const OVERSHOOT_WINDOW_FRACTION = 0.1;
-const APPROACH_WINDOW_FRACTION = 0.2;
-/** Discards the many intersections that lie far from any edge. */
-const MIN_APPROACH_SUPPORT = 0.2;
+const APPROACH_WINDOW_FRACTION = 0.35;
+/** Discards the many intersections that lie far from any edge, but not the far corner of a bent side. */
+const MIN_APPROACH_SUPPORT = 0.1;
 
 interface WindowLengths {
   gap: number;

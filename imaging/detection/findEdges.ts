@@ -23,7 +23,7 @@ interface Gradients extends Size {
 }
 
 /** Low enough for white paper on a white table. */
-const MIN_MAGNITUDE_LEVELS = 2;
+const MIN_MAGNITUDE_LEVELS = 1.5;
 /** The magnitude at which an edge beside a smooth region casts half a vote. */
 const HALF_VOTE_LEVELS = 8;
 /** An edge exceeds MIN_MAGNITUDE_LEVELS by this multiple of the texture beside it. */

@@ -7,9 +7,9 @@ import {clampValue} from './statistics';
 const CUT_OFF_MARGIN_PX = 2;
 
 // Terms of the log odds. docs/detection.md describes how the weights were chosen.
-const BASE_LOG_ODDS = -4.3;
-const SUPPORT_WEIGHT = 8.3;
-const CONTRAST_WEIGHT = 4;
+const BASE_LOG_ODDS = -4.1;
+const SUPPORT_WEIGHT = 8.5;
+const CONTRAST_WEIGHT = 4.5;
 const BACKGROUND_WEIGHT = 1.5;
 const COST_WEIGHT = 0.1;
 const OFF_CENTER_WEIGHT = 15;

@@ -1,6 +1,6 @@
 import {getMeanEdgeLengths} from '../geometry/quad';
 import type {Quad, Size} from '../types';
-import type {ColorPlanes} from './colorPlanes';
+import {LUMA_OFFSET_LEVELS, type ColorPlanes} from './colorPlanes';
 import type {Candidate, Side} from './findCandidates';
 import {createQuad} from './lineGeometry';
 import {measureAppearance, type SideAppearance} from './measureAppearance';
@@ -15,29 +15,28 @@ export interface RankedQuad extends Candidate {
 const HALF_LUMA_RANGE_LEVELS = 60;
 
 // docs/detection.md describes how the weights were chosen.
-const SHADOW_INSIDE_WEIGHT = 9;
+const SHADOW_INSIDE_WEIGHT = 11;
 const SHADOW_OUTSIDE_WEIGHT = 8;
-const INNER_LUMA_RANGE_WEIGHT = 7;
-const INNER_STEP_RANGE_WEIGHT = 7;
-const OUTER_TEXTURE_RANGE_WEIGHT = 7;
-const EDGE_STEP_WEIGHT = 12;
+const INNER_LUMA_RANGE_WEIGHT = 7.5;
+const INNER_STEP_RANGE_WEIGHT = 8;
+const OUTER_TEXTURE_RANGE_WEIGHT = 6;
+const EDGE_STEP_WEIGHT = 16;
 const INNER_STEP_WEIGHT = 10;
-const ENCLOSING_BACKGROUND_WEIGHT = 3;
-const OFF_CENTER_WEIGHT = 10;
+const ENCLOSING_BACKGROUND_WEIGHT = 3.5;
+const OFF_CENTER_WEIGHT = 17;
 const ELONGATION_WEIGHT = 3.5;
 
 /**
  * Light comes from above, so what looks like a shadow at the top too is a gray frame.
- * A surface that is darker beside one side shows that the shadow lies outside the quad.
+ * A surface that is darker below than above shows that the shadow lies outside the quad.
  */
 function getShadowCost(sides: SideAppearance[]): number {
   'worklet';
-  const shadowInside =
-    Math.max(...sides.map(side => side.shadow)) - sides[0].shadow;
-  const shadowOutside = saturateValue(
-    getRange(sides.map(side => side.outerLuma)),
-    HALF_LUMA_RANGE_LEVELS,
-  );
+  const [top, , bottom] = sides;
+  const shadowInside = Math.max(...sides.map(side => side.shadow)) - top.shadow;
+  const shadowOutside =
+    Math.max(0, top.outerLuma - bottom.outerLuma) /
+    (top.outerLuma + LUMA_OFFSET_LEVELS);
   return (
     SHADOW_INSIDE_WEIGHT * shadowInside - SHADOW_OUTSIDE_WEIGHT * shadowOutside
   );

@@ -4,7 +4,7 @@ import {intersectSides, type Line} from './lineGeometry';
 import {
   findStripEdges,
   getEdgeCells,
-  getEdgeLine,
+  fitEdgeLine,
   sampleStrip,
   type SideStrip,
   type StripEdge,
@@ -49,7 +49,7 @@ function measureEdge(strip: SideStrip, edge: StripEdge): MeasuredEdge {
     return smoothness * getShadowLikelihood(planes, cell, outerCell);
   });
   return {
-    line: getEdgeLine(strip, edge),
+    line: fitEdgeLine(strip, edge),
     luma: getMean(cells.map(cell => planes.luma[cell])),
     shadow: getMean(shadows),
   };

@@ -1,6 +1,6 @@
 import type {Point} from '../types';
 import {getColorDistance, type ColorPlanes} from './colorPlanes';
-import {createLine, type Line} from './lineGeometry';
+import {createLine, fitLine, type Line} from './lineGeometry';
 import {getImageScale} from './pixelCoordinates';
 import {samplePlanes, type SourceImage} from './sourceImage';
 
@@ -41,6 +41,7 @@ const MIN_EDGE_STRENGTH = 0.15;
 /** In this fraction of the rows, a straight edge is stronger than both cells at FLANK_COLUMNS from it. */
 const MIN_PEAK_ROW_FRACTION = 0.8;
 const FLANK_COLUMNS = 3;
+const CENTROID_RADIUS_COLUMNS = 2;
 
 function getRowFraction(row: number): number {
   'worklet';
@@ -118,15 +119,36 @@ export function getEdgeCells(shift: number, slope: number): number[] {
   );
 }
 
-export function getEdgeLine(
-  {axes}: SideStrip,
-  {shift, slope}: StripEdge,
-): Line {
+/** The column of the center of the color step around `cell`, to a fraction of a column. */
+function getStepCentroid(planes: ColorPlanes, cell: number): number {
   'worklet';
-  return createLine(
-    getSourcePoint(axes, 0, shift - slope / 2),
-    getSourcePoint(axes, 1, shift + slope / 2),
-  );
+  let weightSum = 0;
+  let offsetSum = 0;
+  for (
+    let offset = -CENTROID_RADIUS_COLUMNS;
+    offset <= CENTROID_RADIUS_COLUMNS;
+    offset++
+  ) {
+    const index = cell + offset;
+    const weight = getColorDistance(planes, index - 1, index + 1) ** 2;
+    weightSum += weight;
+    offsetSum += weight * offset;
+  }
+  return (cell % COLUMN_COUNT) + (weightSum > 0 ? offsetSum / weightSum : 0);
+}
+
+/** The line of `edge` in the source image. An edge without strength is the side itself. */
+export function fitEdgeLine({axes, planes}: SideStrip, edge: StripEdge): Line {
+  'worklet';
+  const side = createLine(axes.start, axes.end);
+  if (edge.strength === 0) {
+    return side;
+  }
+  const points = getEdgeCells(edge.shift, edge.slope).map((cell, row) => {
+    const shift = getStepCentroid(planes, cell) - SIDE_COLUMN;
+    return getSourcePoint(axes, getRowFraction(row), shift);
+  });
+  return fitLine(points, side);
 }
 
 function measureStrengths(planes: ColorPlanes): Float32Array {

@@ -4,6 +4,12 @@ import type {Quad, Size} from '../../imaging/types';
 /** A detection passes when getCornerError is at most this. */
 export const MAX_CORNER_ERROR = 0.02;
 
+export function getMaxCornerDistance(actual: Quad, expected: Quad): number {
+  return Math.max(
+    ...actual.map((corner, index) => getDistance(corner, expected[index])),
+  );
+}
+
 /** The largest distance between corresponding normalized corners, as a fraction of the image diagonal. */
 export function getCornerError(
   actual: Quad | undefined,
@@ -13,9 +19,9 @@ export function getCornerError(
   if (!actual) {
     return Infinity;
   }
-  const expectedPixels = scaleQuad(expected, size);
-  const distances = scaleQuad(actual, size).map((corner, index) =>
-    getDistance(corner, expectedPixels[index]),
+  const distancePx = getMaxCornerDistance(
+    scaleQuad(actual, size),
+    scaleQuad(expected, size),
   );
-  return Math.max(...distances) / Math.hypot(size.width, size.height);
+  return distancePx / Math.hypot(size.width, size.height);
 }
