@@ -80,7 +80,10 @@ export function sampleStrip(
 ): SideStrip {
   'worklet';
   const {normalX, normalY} = createLine(start, end);
-  const spacingPx = COLUMN_SPACING_FRACTION * getImageScale(source);
+  const spacingPx = Math.max(
+    1,
+    COLUMN_SPACING_FRACTION * getImageScale(source),
+  );
   const columnStep = {x: normalX * spacingPx, y: normalY * spacingPx};
   const axes = {start, end, columnStep};
   const pixelIndexes = new Int32Array(ROW_COUNT * COLUMN_COUNT);
