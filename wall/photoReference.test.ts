@@ -1,5 +1,6 @@
 import {getMeanEdgeLengths} from '../imaging/geometry/quad';
 import {FULL_FRAME} from '../imaging/types';
+import {estimateScaleError, getInitialPlacement} from './photoAccuracy';
 import {getWallToPhoto, orientPaper, PAPER_SIZES} from './photoReference';
 import {getWorkBounds, projectBounds} from './placement';
 
@@ -76,5 +77,80 @@ describe('orientPaper', () => {
       width,
       height,
     });
+  });
+});
+
+describe('with inexact marking on a wall at 25°', () => {
+  function markReference(width, height) {
+    return {
+      corners: markCorners(photographRectangle(-0.9, {width, height})),
+      size: {width: width * 100, height: height * 100, unit: 'cm'},
+    };
+  }
+
+  it.each([
+    ['a door', 1.5, 1, [0.81, 2.03]],
+    ['a picture', 1, 4, [0.7, 0.5]],
+    ['an A4 sheet', 0, 2, [0.21, 0.297]],
+    ['an A4 sheet', 1, 24, [0.21, 0.297]],
+  ])(
+    '%s at %d m gives a scale error of %d%%',
+    (_name, offsetMeters, expectedPercent, sizeMeters) => {
+      const bounds = getWorkBounds(
+        {center: {x: offsetMeters, y: 0}, scale: 1},
+        WORK_SIZE,
+      );
+
+      const error = estimateScaleError(
+        markReference(...sizeMeters),
+        PHOTO,
+        bounds,
+      );
+
+      expect(Math.round(100 * error)).toBe(expectedPercent);
+    },
+  );
+
+  it('the estimate matches the spread over every combination of ±2 px errors', () => {
+    const {corners, size} = markReference(0.7, 0.5);
+    const bounds = getWorkBounds({center: {x: 1, y: 0}, scale: 1}, WORK_SIZE);
+    const trueWidth = getMeanEdgeLengths(
+      photographRectangle(0.1, WORK_SIZE),
+    ).width;
+    const errors = [...Array(256).keys()].map(signBits => {
+      const getErrorPx = bitIndex => ((signBits >> bitIndex) & 1 ? 2 : -2);
+      const shiftedCorners = corners.map(({x, y}, index) => ({
+        x: x + getErrorPx(index) / PHOTO.width,
+        y: y + getErrorPx(index + 4) / PHOTO.height,
+      }));
+      const wallToPhoto = getWallToPhoto(
+        {corners: shiftedCorners, size},
+        PHOTO,
+      );
+      return (
+        getMeanEdgeLengths(projectBounds(wallToPhoto, bounds)).width /
+          trueWidth -
+        1
+      );
+    });
+
+    const estimate = estimateScaleError({corners, size}, PHOTO, bounds);
+
+    expect(estimate).toBeCloseTo(
+      Math.hypot(...errors) / Math.sqrt(errors.length),
+    );
+  });
+
+  it.each([
+    ['in the middle of the photo beside a door', [0.81, 2.03], 0.9],
+    ['on an A4 sheet', [0.21, 0.297], 0],
+  ])('the work starts %s', (_name, sizeMeters, expectedX) => {
+    const {center} = getInitialPlacement(
+      markReference(...sizeMeters),
+      PHOTO,
+      WORK_SIZE,
+    );
+
+    expect(center.x).toBeCloseTo(expectedX, 1);
   });
 });

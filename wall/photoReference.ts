@@ -7,18 +7,11 @@ import {getHomography} from '../imaging/geometry/homography';
 import {
   createDiagonalMatrix,
   createTranslationMatrix,
-  invertMatrix,
   multiplyMatrices,
   type Matrix3,
 } from '../imaging/geometry/matrix3';
 import {scaleQuad} from '../imaging/geometry/quad';
 import type {Quad, Size} from '../imaging/types';
-import {
-  INITIAL_PLACEMENT,
-  isWithinRange,
-  projectVisiblePoint,
-  type Placement,
-} from './placement';
 import {convertToMeters, scaleSize} from './trueSize';
 
 export interface ReferenceSize extends Size {
@@ -72,15 +65,4 @@ export function getWallToPhoto(
     createTranslationMatrix(0.5, 0.5),
     createDiagonalMatrix(1 / width, 1 / height, 1),
   );
-}
-
-/** Starts the work in the middle of the photo, or on the reference if the wall's plane is not visible there. */
-export function getInitialPlacement(reference: PhotoReference): Placement {
-  const photoToWall = invertMatrix(
-    getWallToPhoto(reference, {width: 1, height: 1}),
-  );
-  const center = projectVisiblePoint(photoToWall, {x: 0.5, y: 0.5});
-  return center && isWithinRange(center)
-    ? {center, scale: 1}
-    : INITIAL_PLACEMENT;
 }

@@ -3,12 +3,20 @@
  * supply a homography from them to the view, whose third coordinate is positive in front of the camera.
  */
 import {clampValue} from '../imaging/detection/statistics';
+import {projectPoint} from '../imaging/geometry/homography';
 import {
   invertMatrix,
   transformVector,
   type Matrix3,
 } from '../imaging/geometry/matrix3';
-import type {Point, Rectangle, Size} from '../imaging/types';
+import {mapQuad} from '../imaging/geometry/quad';
+import {
+  FULL_FRAME,
+  type Point,
+  type Quad,
+  type Rectangle,
+  type Size,
+} from '../imaging/types';
 
 export interface Placement {
   /** In wall coordinates. */
@@ -35,11 +43,6 @@ export function projectVisiblePoint(
   return w > 0 ? {x: x / w, y: y / w} : null;
 }
 
-export function isWithinRange(center: Point): boolean {
-  'worklet';
-  return Math.hypot(center.x, center.y) <= MAX_OFFSET_METERS;
-}
-
 /** Limits a pinched scale, and returns exactly 1 near true size. */
 export function snapScale(scale: number): number {
   'worklet';
@@ -59,19 +62,19 @@ export function getWorkBounds(
   return {x: center.x - width / 2, y: center.y - height / 2, width, height};
 }
 
-/** Returns the corners of `bounds` in the view, or none if one is behind the camera. */
+/** Returns the corners of `bounds` in the view, or null if one is behind the camera. */
 export function projectBounds(
   wallToView: Matrix3,
-  {x, y, width, height}: Rectangle,
-): Point[] {
+  bounds: Rectangle,
+): Quad | null {
   'worklet';
-  const corners = [
-    {x, y},
-    {x: x + width, y},
-    {x: x + width, y: y + height},
-    {x, y: y + height},
-  ].flatMap(corner => projectVisiblePoint(wallToView, corner) ?? []);
-  return corners.length === 4 ? corners : [];
+  const corners = mapQuad(FULL_FRAME, ({x, y}) => ({
+    x: bounds.x + x * bounds.width,
+    y: bounds.y + y * bounds.height,
+  }));
+  return corners.every(corner => projectVisiblePoint(wallToView, corner))
+    ? mapQuad(corners, corner => projectPoint(wallToView, corner))
+    : null;
 }
 
 /** Moves the work along the wall so that its center moves by `viewOffset`, but not out of the view. */
@@ -93,7 +96,9 @@ export function dragPlacement(
     x: moveWithin(start.x, viewOffset.x, viewSize.width),
     y: moveWithin(start.y, viewOffset.y, viewSize.height),
   });
-  return center && isWithinRange(center) ? {...placement, center} : placement;
+  return center && Math.hypot(center.x, center.y) <= MAX_OFFSET_METERS
+    ? {...placement, center}
+    : placement;
 }
 
 /** Like `dragPlacement`, for an offset in wall coordinates. */

@@ -1,21 +1,35 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {spacing} from '../../helpers/theme';
 
-const MAX_FRACTION_OF_DISPLAY = 0.4;
+interface ControlPanelProps {
+  children: ReactNode;
+  buttons?: ReactNode;
+}
 
-/** The content of a screen's footer. With large text it scrolls, so that the wall stays visible. */
-export function ControlPanel({children}: {children: ReactNode}): ReactElement {
+const MAX_FRACTION_OF_DISPLAY = 0.42;
+
+/** The content of a screen's footer. With large text `children` scroll, so that the wall and `buttons` stay visible. */
+export function ControlPanel({
+  children,
+  buttons,
+}: ControlPanelProps): ReactElement {
   const maxHeight = useSafeAreaFrame().height * MAX_FRACTION_OF_DISPLAY;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={{maxHeight}}
-      contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
+    <View style={[styles.column, {maxHeight}]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.column}>
+        {children}
+      </ScrollView>
+      {buttons}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({content: {gap: spacing.sm}});
+const styles = StyleSheet.create({
+  column: {gap: spacing.sm},
+  scrollView: {flexGrow: 0},
+});

@@ -16,7 +16,7 @@ export const messages = {
   },
   unsupportedTitle: {
     id: 'placeOnWall.unsupportedTitle',
-    defaultMessage: 'AR isn’t available on this device',
+    defaultMessage: 'This device doesn’t support AR',
   },
   unsupportedDescription: {
     id: 'placeOnWall.unsupportedDescription',
@@ -44,7 +44,7 @@ export const messages = {
   checkFailedDescription: {
     id: 'placeOnWall.checkFailedDescription',
     defaultMessage:
-      'The first check can need the internet. Connect, then try again.',
+      'The first check may need an internet connection. Connect, then try again.',
   },
   mappingTitle: {
     id: 'placeOnWall.mappingTitle',
@@ -52,8 +52,7 @@ export const messages = {
   },
   mappingDescription: {
     id: 'placeOnWall.mappingDescription',
-    defaultMessage:
-      'Point at a wall and move your phone slowly from side to side.',
+    defaultMessage: 'Move your phone slowly across a wall.',
   },
   tooDarkTitle: {id: 'placeOnWall.tooDarkTitle', defaultMessage: 'Too dark'},
   tooDarkDescription: {
@@ -66,7 +65,7 @@ export const messages = {
   },
   lowDetailDescription: {
     id: 'placeOnWall.lowDetailDescription',
-    defaultMessage: 'Aim at a corner, a switch or a picture on the wall.',
+    defaultMessage: 'Aim at a corner, a switch or a picture.',
   },
   movingTooFastTitle: {
     id: 'placeOnWall.movingTooFastTitle',
@@ -82,7 +81,7 @@ export const messages = {
   },
   interruptedDescription: {
     id: 'placeOnWall.interruptedDescription',
-    defaultMessage: 'Point at the same wall to continue, or start over.',
+    defaultMessage: 'Point at the same wall to continue.',
   },
   startOver: {id: 'placeOnWall.startOver', defaultMessage: 'Start over'},
   noWallTitle: {
@@ -109,6 +108,10 @@ export const messages = {
   gestureHint: {
     id: 'placeOnWall.gestureHint',
     defaultMessage: 'Drag to move. Pinch to try another size.',
+  },
+  uncertainScaleHint: {
+    id: 'placeOnWall.uncertainScaleHint',
+    defaultMessage: 'For true size here, mark a larger object.',
   },
   placeAgain: {id: 'placeOnWall.placeAgain', defaultMessage: 'Place again'},
   shareView: {id: 'placeOnWall.shareView', defaultMessage: 'Share view'},
@@ -143,7 +146,7 @@ export const messages = {
   },
   mismatchTitle: {
     id: 'placeOnWall.mismatchTitle',
-    defaultMessage: 'Sized by its longer side',
+    defaultMessage: 'Sized by long side',
   },
   mismatchDescription: {
     id: 'placeOnWall.mismatchDescription',
@@ -169,7 +172,7 @@ export const messages = {
   photoDescription: {
     id: 'placeOnWall.photoDescription',
     defaultMessage:
-      'Include something of known size that is flat on the wall: a door, a picture, or a sheet of paper taped up straight.',
+      'Include something of known size that is flat on the wall: a door, a picture, or a sheet of paper taped level where the work will hang.',
   },
   takePhoto: {id: 'placeOnWall.takePhoto', defaultMessage: 'Take photo'},
   choosePhoto: {id: 'placeOnWall.choosePhoto', defaultMessage: 'Choose photo'},
@@ -197,7 +200,7 @@ export const messages = {
   markHint: {
     id: 'placeOnWall.markHint',
     defaultMessage:
-      'Drag the corners onto something of known size. Larger is more accurate.',
+      'Drag the corners onto something of known size.\nA larger object gives a more accurate result.',
   },
   crossedCorners: {
     id: 'placeOnWall.crossedCorners',

@@ -1,15 +1,15 @@
 import type {Locator} from '@playwright/test';
-import type {Point} from '../../../imaging/types';
+import type {Point, Rectangle} from '../../../imaging/types';
 import {INITIAL_REFERENCE_CORNERS} from '../../../wall/photoReference';
 import {projectBounds} from '../../../wall/placement';
 import {getWallToView} from '../../../wall/wallPose';
 import {
+  A4_SHEET_BOUNDS,
   DOOR_BOUNDS,
   PHOTO_CAMERA,
   PHOTO_SIZE,
   WALL_POSE,
 } from '../../room/room';
-import {startDrag} from '../../startDrag';
 import type {ScreenshotSession} from '../ScreenshotSession';
 
 const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
@@ -49,6 +49,16 @@ function getCenter(target: Locator): Promise<Point> {
   });
 }
 
+/** Works by coordinates, because the handles of a small reference overlap and cannot be hovered. */
+async function dragControl(target: Locator, offset: Point): Promise<void> {
+  const {mouse} = target.page();
+  const {x, y} = await getCenter(target);
+  await mouse.move(x, y);
+  await mouse.down();
+  await mouse.move(x + offset.x, y + offset.y, {steps: 8});
+  await mouse.up();
+}
+
 async function pinchWork({page, screen}: ScreenshotSession): Promise<void> {
   const {x, y} = await getCenter(screen.getByRole('slider'));
   const devTools = await page.context().newCDPSession(page);
@@ -67,23 +77,26 @@ async function pinchWork({page, screen}: ScreenshotSession): Promise<void> {
   });
 }
 
-async function markDoor({page, screen}: ScreenshotSession): Promise<void> {
+/** Moves the handles from their initial positions onto `bounds` of the simulated wall. */
+async function markReference(
+  {screen}: ScreenshotSession,
+  bounds: Rectangle,
+): Promise<void> {
   const handles = CORNER_NAMES.map(name => screen.getByLabel(`${name} corner`));
   const [topLeft, , bottomRight] = await Promise.all(handles.map(getCenter));
   const [start, , end] = INITIAL_REFERENCE_CORNERS;
   const photoWidthPt = (bottomRight.x - topLeft.x) / (end.x - start.x);
   const photoHeightPt = (bottomRight.y - topLeft.y) / (end.y - start.y);
-  const doorCorners = projectBounds(
+  const corners = projectBounds(
     getWallToView(WALL_POSE, PHOTO_CAMERA, PHOTO_SIZE),
-    DOOR_BOUNDS,
+    bounds,
   );
-  for (const [index, {x, y}] of doorCorners.entries()) {
+  for (const [index, {x, y}] of (corners ?? []).entries()) {
     const initialCorner = INITIAL_REFERENCE_CORNERS[index];
-    await startDrag(handles[index], {
+    await dragControl(handles[index], {
       x: (x / PHOTO_SIZE.width - initialCorner.x) * photoWidthPt,
       y: (y / PHOTO_SIZE.height - initialCorner.y) * photoHeightPt,
     });
-    await page.mouse.up();
   }
 }
 
@@ -140,7 +153,7 @@ export async function showWallSizeEstimates(
   await session.pressControl(/^Keep the photo/);
   await session.waitForText('Tap the wall');
   await tapWall(session);
-  await saveState(session, 'other-proportions', 'Sized by its longer side');
+  await saveState(session, 'other-proportions', 'Sized by long side');
 }
 
 export async function showArUnavailable(
@@ -171,6 +184,8 @@ export async function showWallPhoto(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Take photo');
   await session.getControl('Take photo').click({trial: true});
   await saveState(session, 'photo-camera', 'Keep the whole door');
+  await selectOption(session, 'Camera fault', 'startFailure');
+  await saveState(session, 'photo-camera-failed', 'Close other apps');
   await session.pressControl('Back');
 
   const [download] = await Promise.all([
@@ -179,7 +194,7 @@ export async function showWallPhoto(session: ScreenshotSession): Promise<void> {
   ]);
   await session.pickFiles('Choose photo', [await download.path()]);
   await saveState(session, 'photo-unmarked', 'What did you mark?');
-  await markDoor(session);
+  await markReference(session, DOOR_BOUNDS);
   await session.pressControl('Other');
   await session.fillField('Height', 'tall');
   await session.pressControl('Done');
@@ -190,12 +205,20 @@ export async function showWallPhoto(session: ScreenshotSession): Promise<void> {
   await saveState(session, 'photo-marked', '203 × 81 cm');
   await session.pressControl('Next');
   await session.waitForText('true size');
-  await startDrag(screen.getByRole('slider'), {x: 0, y: -40});
-  await page.mouse.up();
+  await dragControl(screen.getByRole('slider'), {x: 0, y: -40});
   await saveState(session, 'photo-placed', 'true size');
 
   await session.pressControl('Back');
-  await startDrag(screen.getByLabel('Top left corner'), {x: 110, y: 30});
-  await page.mouse.up();
+  await dragControl(screen.getByLabel('Top left corner'), {x: 110, y: 30});
   await saveState(session, 'photo-crossed', 'The corners cross');
+
+  await session.pressControl('Back');
+  await session.pickFiles('Choose photo', [await download.path()]);
+  await markReference(session, A4_SHEET_BOUNDS);
+  await session.pressControl('A4 paper');
+  await saveState(session, 'photo-marked-sheet', '29.7 × 21 cm');
+  await session.pressControl('Next');
+  await saveState(session, 'photo-on-sheet', 'true size');
+  await dragControl(screen.getByRole('slider'), {x: -150, y: 0});
+  await saveState(session, 'photo-uncertain', 'mark a larger object');
 }

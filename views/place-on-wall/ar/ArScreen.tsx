@@ -12,7 +12,6 @@ import {INITIAL_PLACEMENT} from '../../../wall/placement';
 import {scaleSize} from '../../../wall/trueSize';
 import type {WallArtwork} from '../../../wall/wallArtwork';
 import {getPoseAt} from '../../../wall/wallPose';
-import {ControlPanel} from '../ControlPanel';
 import {messages} from '../messages';
 import {PlacementActions} from '../placement/PlacementActions';
 import {PlacementEditor} from '../placement/PlacementEditor';
@@ -145,7 +144,7 @@ export function ArScreen({
       layout="fixed"
       header={null}
       backdrop={backdrop}
-      footer={<ControlPanel>{renderControls()}</ControlPanel>}>
+      footer={renderControls()}>
       <ArHeader banner={status.isInterrupted ? 'interrupted' : status.banner} />
     </Screen>
   );

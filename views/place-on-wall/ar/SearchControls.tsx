@@ -4,6 +4,7 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import type {SessionStatus} from '../../../wall/sessionStatus';
 import type {WallArtwork} from '../../../wall/wallArtwork';
+import {ControlPanel} from '../ControlPanel';
 import {messages} from '../messages';
 import {Pill} from '../placement/Pill';
 import {SizeNotice} from '../placement/SizeNotice';
@@ -28,24 +29,26 @@ export function SearchControls({
 
   if (status.hasSearchTimedOut) {
     return (
-      <>
+      <ControlPanel
+        buttons={
+          <Button
+            label={formatMessage(messages.usePhoto)}
+            icon="image"
+            onPress={onUsePhoto}
+          />
+        }>
         <Banner
           icon="wall"
           title={formatMessage(messages.noWallTitle)}
           description={timeoutText}
         />
-        <Button
-          label={formatMessage(messages.usePhoto)}
-          icon="image"
-          onPress={onUsePhoto}
-        />
-      </>
+      </ControlPanel>
     );
   }
   return (
-    <>
+    <ControlPanel>
       {prompt && <Pill text={prompt} />}
       <SizeNotice artwork={artwork} />
-    </>
+    </ControlPanel>
   );
 }

@@ -10,6 +10,8 @@ export function StatusBarScrim(): ReactElement {
         <Defs>
           <LinearGradient id="scrim" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor="black" stopOpacity={0.55} />
+            <Stop offset="0.5" stopColor="black" stopOpacity={0.16} />
+            <Stop offset="0.75" stopColor="black" stopOpacity={0.05} />
             <Stop offset="1" stopColor="black" stopOpacity={0} />
           </LinearGradient>
         </Defs>
@@ -23,7 +25,7 @@ const styles = StyleSheet.create({
   scrim: {
     position: 'absolute',
     width: '100%',
-    height: 160,
+    height: 200,
     pointerEvents: 'none',
   },
 });

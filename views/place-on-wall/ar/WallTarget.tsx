@@ -31,8 +31,8 @@ export function WallTarget({
   const bounds = getWorkBounds(INITIAL_PLACEMENT, sizeMeters);
   const points = useDerivedValue(() => {
     const homography = wallToView.get();
-    const corners = homography ? projectBounds(homography, bounds) : [];
-    return [...corners, ...corners.slice(0, 1)];
+    const corners = homography && projectBounds(homography, bounds);
+    return corners ? [...corners, corners[0]] : [];
   });
   const outline = {
     points,
@@ -58,8 +58,8 @@ export function WallTarget({
           <Points
             {...outline}
             color={fixedColors.overlay}
-            opacity={0.4}
-            strokeWidth={4.5}
+
+            strokeWidth={5}
           />
           <Points {...outline} color={fixedColors.white} strokeWidth={2.5} />
         </Canvas>

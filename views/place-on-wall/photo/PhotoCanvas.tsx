@@ -19,6 +19,7 @@ interface PhotoCanvasProps {
   wallImage: SkImage;
   workImage: SkImage;
   reference: PhotoReference;
+  isScaleUncertain: boolean;
   placementState: PlacementState;
   /** Has the proportions of `wallImage`. */
   viewSize: Size;
@@ -30,6 +31,7 @@ export function PhotoCanvas({
   wallImage,
   workImage,
   reference,
+  isScaleUncertain,
   placementState,
   viewSize,
 }: PhotoCanvasProps): ReactElement {
@@ -60,6 +62,7 @@ export function PhotoCanvas({
         {...placementState}
         artwork={artwork}
         wallToView={wallToView}
+        isScaleUncertain={isScaleUncertain}
         viewSize={viewSize}
       />
     </View>

@@ -1,5 +1,5 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {usePhotoImage} from '../../../components/corner-editor/usePhotoImage';
@@ -14,11 +14,11 @@ import {useExportPhotoViewMutation} from '../../../store/wall';
 import type {WallPhoto} from '../../../wall/importWallPhoto';
 import {
   getInitialPlacement,
-  type PhotoReference,
-} from '../../../wall/photoReference';
+  isScaleReliable,
+} from '../../../wall/photoAccuracy';
+import type {PhotoReference} from '../../../wall/photoReference';
 import {getWorkBounds} from '../../../wall/placement';
 import type {WallArtwork} from '../../../wall/wallArtwork';
-import {ControlPanel} from '../ControlPanel';
 import {LoadStatus} from '../LoadStatus';
 import {messages} from '../messages';
 import {PlacementActions} from '../placement/PlacementActions';
@@ -49,7 +49,12 @@ export function PhotoPreview({
   const [exportPhotoView] = useExportPhotoViewMutation();
   const {work, sizeMeters, texturePath} = artwork;
   const {photoImage: texture, error, refetch} = usePhotoImage(texturePath);
-  const placementState = usePlacement(getInitialPlacement(reference));
+  const [initialPlacement] = useState(() =>
+    getInitialPlacement(reference, photo, sizeMeters),
+  );
+  const placementState = usePlacement(initialPlacement);
+  const workBounds = getWorkBounds(placementState.placement, sizeMeters);
+  const isScaleUncertain = !isScaleReliable(reference, photo, workBounds);
   const [areaSize, handleLayout] = useLayoutSize();
   const viewSize = useMemo(
     () => areaSize && scaleToFit(photo, areaSize),
@@ -63,7 +68,7 @@ export function PhotoPreview({
         photoPath: photo.path,
         reference,
         texturePath,
-        workBounds: getWorkBounds(placementState.placement, sizeMeters),
+        workBounds,
         ...control,
       }).unwrap(),
     );
@@ -84,17 +89,16 @@ export function PhotoPreview({
     />
   );
   const footer = (
-    <ControlPanel>
-      <PlacementActions
-        artwork={artwork}
-        placementState={placementState}
-        secondaryAction={{
-          label: formatMessage(messages.newPhoto),
-          onPress: onNewPhoto,
-        }}
-        onShare={shareView}
-      />
-    </ControlPanel>
+    <PlacementActions
+      artwork={artwork}
+      placementState={placementState}
+      secondaryAction={{
+        label: formatMessage(messages.newPhoto),
+        onPress: onNewPhoto,
+      }}
+      isScaleUncertain={isScaleUncertain}
+      onShare={shareView}
+    />
   );
 
   return (
@@ -106,6 +110,7 @@ export function PhotoPreview({
             wallImage={wallImage}
             workImage={texture.image}
             reference={reference}
+            isScaleUncertain={isScaleUncertain}
             placementState={placementState}
             viewSize={viewSize}
           />

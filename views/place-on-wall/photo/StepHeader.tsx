@@ -4,6 +4,7 @@ import {Header} from '../../../components/Header';
 import {IconButton} from '../../../components/IconButton';
 import {commonMessages} from '../../../i18n/commonMessages';
 import {useBackButton} from '../../../navigation/useBackButton';
+import {hasLargeText} from '../hasLargeText';
 
 interface StepHeaderProps {
   title?: string;
@@ -29,7 +30,8 @@ export function StepHeader({
           onPress={onBack}
         />
       }
-      title={title}
+      // Large text would leave room for only a few of its letters.
+      title={hasLargeText() ? undefined : title}
       trailing={trailing}
     />
   );

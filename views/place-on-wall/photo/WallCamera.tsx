@@ -39,8 +39,17 @@ export function WallCamera({
     }
   }
 
+  const shutterButton = (
+    <Button
+      label={formatMessage(messages.takePhoto)}
+      icon="camera"
+      isBusy={isCapturing}
+      isDisabled={state.status !== 'running'}
+      onPress={takePhoto}
+    />
+  );
   const footer = (
-    <ControlPanel>
+    <ControlPanel buttons={shutterButton}>
       {state.status === 'failed' || state.status === 'interrupted' ? (
         <Banner
           icon="warning"
@@ -57,13 +66,6 @@ export function WallCamera({
           {formatMessage(messages.cameraHint)}
         </Text>
       )}
-      <Button
-        label={formatMessage(messages.takePhoto)}
-        icon="camera"
-        isBusy={isCapturing}
-        isDisabled={state.status !== 'running'}
-        onPress={takePhoto}
-      />
     </ControlPanel>
   );
 

@@ -5,7 +5,10 @@ import {Button} from '../../../components/Button';
 import {getColumnStyle} from '../../../components/forms/FieldRow';
 import {spacing, TOUCH_TARGET_PT} from '../../../helpers/theme';
 import type {WallArtwork} from '../../../wall/wallArtwork';
+import {ControlPanel} from '../ControlPanel';
+import {hasLargeText} from '../hasLargeText';
 import {messages} from '../messages';
+import {describeSize} from './describeSize';
 import {Pill} from './Pill';
 import {SizeNotice} from './SizeNotice';
 import type {PlacementState} from './usePlacement';
@@ -14,6 +17,7 @@ interface PlacementActionsProps {
   artwork: WallArtwork;
   placementState: PlacementState;
   secondaryAction: {label: string; onPress: () => void};
+  isScaleUncertain?: boolean;
   isSharing?: boolean;
   onShare: () => void;
 }
@@ -25,16 +29,39 @@ export function PlacementActions({
   artwork,
   placementState: {placement, setPlacement},
   secondaryAction,
+  isScaleUncertain = false,
   isSharing,
   onShare,
 }: PlacementActionsProps): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const hint = isScaleUncertain
+    ? messages.uncertainScaleHint
+    : messages.gestureHint;
   const buttonStyle = getColumnStyle(MIN_BUTTON_WIDTH_PT);
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button {...secondaryAction} variant="secondary" style={buttonStyle} />
+      <Button
+        label={formatMessage(messages.shareView)}
+        icon="share"
+        isBusy={isSharing}
+        onPress={onShare}
+        style={buttonStyle}
+      />
+    </View>
+  );
+
   return (
-    <>
+    <ControlPanel buttons={buttons}>
+      {hasLargeText() && (
+        <Pill
+          text={describeSize(intl, artwork, placement.scale, isScaleUncertain)}
+        />
+      )}
       <View style={styles.hint}>
         {placement.scale === 1 ? (
-          <Pill text={formatMessage(messages.gestureHint)} />
+          <Pill text={formatMessage(hint)} />
         ) : (
           <Button
             label={formatMessage(messages.resetSize)}
@@ -46,17 +73,7 @@ export function PlacementActions({
         )}
       </View>
       <SizeNotice artwork={artwork} />
-      <View style={styles.buttons}>
-        <Button {...secondaryAction} variant="secondary" style={buttonStyle} />
-        <Button
-          label={formatMessage(messages.shareView)}
-          icon="share"
-          isBusy={isSharing}
-          onPress={onShare}
-          style={buttonStyle}
-        />
-      </View>
-    </>
+    </ControlPanel>
   );
 }
 

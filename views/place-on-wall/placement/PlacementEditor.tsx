@@ -12,6 +12,7 @@ import {
   snapScale,
 } from '../../../wall/placement';
 import type {WallArtwork} from '../../../wall/wallArtwork';
+import {hasLargeText} from '../hasLargeText';
 import {messages} from '../messages';
 import {describeSize} from './describeSize';
 import {SizeLabel} from './SizeLabel';
@@ -21,6 +22,7 @@ interface PlacementEditorProps extends PlacementState {
   artwork: WallArtwork;
   wallToView: DerivedValue<Matrix3 | null>;
   viewSize: Size;
+  isScaleUncertain?: boolean;
 }
 
 const MOVE_STEP_METERS = 0.1;
@@ -37,6 +39,7 @@ export function PlacementEditor({
   artwork,
   wallToView,
   viewSize,
+  isScaleUncertain = false,
   placement,
   sharedPlacement,
   setPlacement,
@@ -44,7 +47,12 @@ export function PlacementEditor({
   const intl = useIntl();
   const {formatMessage} = intl;
   const pinchStartScale = useSharedValue(1);
-  const sizeText = describeSize(intl, artwork, placement.scale);
+  const sizeText = describeSize(
+    intl,
+    artwork,
+    placement.scale,
+    isScaleUncertain,
+  );
 
   const gesture = useMemo(
     () =>
@@ -136,13 +144,16 @@ export function PlacementEditor({
         ]}
         onAccessibilityAction={event => actions[event.nativeEvent.actionName]()}
         style={styles.editor}>
-        <SizeLabel
-          text={sizeText}
-          sizeMeters={artwork.sizeMeters}
-          placement={sharedPlacement}
-          wallToView={wallToView}
-          viewSize={viewSize}
-        />
+        {/* A large label would hide the work, so `PlacementActions` shows it instead. */}
+        {!hasLargeText() && (
+          <SizeLabel
+            text={sizeText}
+            sizeMeters={artwork.sizeMeters}
+            placement={sharedPlacement}
+            wallToView={wallToView}
+            viewSize={viewSize}
+          />
+        )}
       </View>
     </GestureDetector>
   );

@@ -38,8 +38,8 @@ export function SizeLabel({
   const positionStyle = useAnimatedStyle(() => {
     const homography = wallToView.get();
     const bounds = getWorkBounds(placement.get(), sizeMeters);
-    const corners = homography ? projectBounds(homography, bounds) : [];
-    if (!labelSize || corners.length === 0) {
+    const corners = homography && projectBounds(homography, bounds);
+    if (!labelSize || !corners) {
       return {opacity: 0};
     }
     const left = Math.min(...corners.map(corner => corner.x));

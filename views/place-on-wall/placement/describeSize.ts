@@ -9,6 +9,7 @@ export function describeSize(
   {formatMessage}: IntlShape,
   {work, sizeMeters, source}: WallArtwork,
   scale: number,
+  isScaleUncertain: boolean,
 ): string {
   const dimensions = formatEnteredDimensions(
     getDisplayedDimensions(scaleSize(sizeMeters, scale), work),
@@ -17,7 +18,9 @@ export function describeSize(
     return formatMessage(messages.scaledSize, {dimensions, scale});
   }
   return formatMessage(
-    source === 'entered' ? messages.trueSize : messages.estimatedSize,
+    source === 'entered' && !isScaleUncertain
+      ? messages.trueSize
+      : messages.estimatedSize,
     {dimensions},
   );
 }
