@@ -1,8 +1,13 @@
 /** Runs Viro's real JavaScript components. Only its native modules and views are replaced. */
-import {act, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {NativeModules, PixelRatio, Platform} from 'react-native';
 import {checkArCoreAvailability} from '../../../modules/arcore-availability/ArCoreAvailability';
+import {
+  emitAnchorEvent,
+  emitSceneEvent,
+  getNativeProps,
+} from '../../../test/native-modules/viroEvents';
 import {getTrackingIssue} from '../../../wall/tracking';
 import {augmentedReality} from './augmentedReality';
 
@@ -11,17 +16,6 @@ jest.mock('../../../modules/arcore-availability/ArCoreAvailability', () => ({
 }));
 
 const VIEW_SIZE = {width: 400, height: 800};
-const WALL_ANCHOR = {
-  anchorId: 'wall',
-  type: 'plane',
-  alignment: 'Vertical',
-  position: [0, 0, -2],
-  rotation: [90, 0, 0],
-  scale: [1, 1, 1],
-  center: [0, 0, 0],
-  width: 0.4,
-  height: 0.3,
-};
 const PLACED_WORK = {
   imageUri: 'file:///work.jpg',
   sizeMeters: {width: 0.8, height: 0.6},
@@ -62,16 +56,6 @@ function startSession() {
     placeWork: work =>
       screen.rerender(<augmentedReality.View {...props} placedWork={work} />),
   };
-}
-
-function getNativeProps(viewName) {
-  return screen.UNSAFE_getByType(viewName).props;
-}
-
-function emitSceneEvent(eventName, nativeEvent) {
-  return act(async () =>
-    getNativeProps('VRTARScene')[`${eventName}Viro`]({nativeEvent}),
-  );
 }
 
 describe('availability', () => {
@@ -177,9 +161,7 @@ describe('planes', () => {
     async (rotation, expectedNormal) => {
       const {session} = startSession();
 
-      await emitSceneEvent('onAnchorFound', {
-        anchor: {...WALL_ANCHOR, rotation},
-      });
+      await emitAnchorEvent('onAnchorFound', {rotation});
 
       expect(session.getPlanes()[0].normal).toEqual(
         expectedNormal.map(value => expect.closeTo(value)),
@@ -190,29 +172,25 @@ describe('planes', () => {
   it('ignores a horizontal plane', async () => {
     const {session} = startSession();
 
-    await emitSceneEvent('onAnchorFound', {
-      anchor: {...WALL_ANCHOR, alignment: 'HorizontalUpward'},
-    });
+    await emitAnchorEvent('onAnchorFound', {alignment: 'HorizontalUpward'});
 
     expect(session.getPlanes()).toEqual([]);
   });
 
   it('replaces an updated plane', async () => {
     const {session} = startSession();
-    await emitSceneEvent('onAnchorFound', {anchor: WALL_ANCHOR});
+    await emitAnchorEvent('onAnchorFound');
 
-    await emitSceneEvent('onAnchorUpdated', {
-      anchor: {...WALL_ANCHOR, width: 4, height: 3},
-    });
+    await emitAnchorEvent('onAnchorUpdated', {width: 4, height: 3});
 
     expect(session.getPlanes()).toMatchObject([{radiusMeters: 5}]);
   });
 
   it('drops a removed plane', async () => {
     const {session} = startSession();
-    await emitSceneEvent('onAnchorFound', {anchor: WALL_ANCHOR});
+    await emitAnchorEvent('onAnchorFound');
 
-    await emitSceneEvent('onAnchorRemoved', {anchor: WALL_ANCHOR});
+    await emitAnchorEvent('onAnchorRemoved');
 
     expect(session.getPlanes()).toEqual([]);
   });
@@ -227,7 +205,7 @@ describe('camera', () => {
     async (_name, unproject, expectedRadians) => {
       navigatorModule.unproject.mockImplementation(unproject);
       const {onCameraChange} = startSession();
-      await emitSceneEvent('onAnchorFound', {anchor: WALL_ANCHOR});
+      await emitAnchorEvent('onAnchorFound');
 
       await emitSceneEvent('onCameraTransformUpdate', {
         cameraTransform: [1, 2, 3, 0, 0, 0, 0, 0, -1, 0, 1, 0],
