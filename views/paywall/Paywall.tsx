@@ -3,15 +3,14 @@ import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
-import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/states/Skeleton';
-import {DocumentsIllustration} from '../../components/studio/DocumentsIllustration';
 import {TextButton} from '../../components/TextButton';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {RouteParams} from '../../navigation/routes';
 import {useListPlansQuery} from '../../store/entitlement';
 import {Benefits} from './Benefits';
 import {messages, outcomeDescriptions, outcomeTitles} from './messages';
+import {PaywallLayout} from './PaywallLayout';
 import {PlanOptions} from './PlanOptions';
 import {RenewalTerms} from './RenewalTerms';
 import {usePurchase} from './usePurchase';
@@ -26,6 +25,7 @@ export function Paywall({onEntitled}: RouteParams['Paywall']): ReactElement {
     (first, second) => second.price - first.price,
   );
   const productId = chosenProductId ?? plans[0]?.productId;
+  const hasFailed = outcome === 'error' || outcome === 'restoreFailed';
 
   function renderPlans(): ReactElement {
     if (plans.length > 0) {
@@ -38,7 +38,7 @@ export function Paywall({onEntitled}: RouteParams['Paywall']): ReactElement {
       );
     }
     if (isFetching) {
-      return <Skeleton heights={[62, 62]} />;
+      return <Skeleton heights={[64, 64]} />;
     }
     return (
       <Banner
@@ -52,7 +52,7 @@ export function Paywall({onEntitled}: RouteParams['Paywall']): ReactElement {
   }
 
   return (
-    <Screen
+    <PaywallLayout
       header={
         <Header
           trailing={
@@ -67,11 +67,12 @@ export function Paywall({onEntitled}: RouteParams['Paywall']): ReactElement {
           }
         />
       }
-      footer={
+      purchaseControls={
         <>
           {outcome && (
             <Banner
-              icon="info"
+              icon={hasFailed ? 'warning' : 'info'}
+              iconColor={hasFailed ? 'danger' : 'text'}
               title={formatMessage(outcomeTitles[outcome])}
               description={formatMessage(outcomeDescriptions[outcome])}
             />
@@ -82,12 +83,11 @@ export function Paywall({onEntitled}: RouteParams['Paywall']): ReactElement {
             isDisabled={plans.length === 0 || isRestoring}
             onPress={() => startPurchase(productId)}
           />
+          <RenewalTerms />
         </>
       }>
-      <DocumentsIllustration />
       <Benefits />
       {renderPlans()}
-      <RenewalTerms />
-    </Screen>
+    </PaywallLayout>
   );
 }

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Linking, StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
-import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
+import {Touchable} from '../../components/Touchable';
 import {spacing} from '../../helpers/theme';
 import {useServices} from '../../helpers/useServices';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -15,16 +15,16 @@ export function RenewalTerms(): ReactElement {
   const {openScreen} = useNavigation();
   const {showError} = useToasts();
   return (
-    <View>
+    <View style={styles.terms}>
       <Text variant="caption" color="textSecondary" align="center">
         {formatMessage(messages.renewalTerms)}
       </Text>
       <View style={styles.links}>
-        <TextButton
+        <LegalLink
           label={formatMessage(messages.terms)}
           onPress={() => Linking.openURL(billing.termsUrl).catch(showError)}
         />
-        <TextButton
+        <LegalLink
           label={formatMessage(messages.privacy)}
           onPress={() => openScreen('PrivacyPolicy')}
         />
@@ -33,6 +33,29 @@ export function RenewalTerms(): ReactElement {
   );
 }
 
+interface LegalLinkProps {
+  label: string;
+  onPress: () => void;
+}
+
+function LegalLink({label, onPress}: LegalLinkProps): ReactElement {
+  return (
+    <Touchable role="link" onPress={onPress} style={styles.link}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        style={styles.linkLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  links: {flexDirection: 'row', justifyContent: 'center', gap: spacing.xl},
+  // The empty part of the links' touch targets serves as the bottom padding.
+  terms: {marginTop: spacing.xs, marginBottom: -spacing.md},
+  links: {flexDirection: 'row', justifyContent: 'center', gap: spacing.md},
+  link: {justifyContent: 'flex-start', paddingTop: spacing.xs},
+  linkLabel: {textDecorationLine: 'underline'},
 });

@@ -40,8 +40,7 @@ export const messages = {
   restoring: {id: 'paywall.restoring', defaultMessage: 'Restoring…'},
   renewalTerms: {
     id: 'paywall.renewalTerms',
-    defaultMessage:
-      'Renews automatically until you cancel, at least 24 hours before the period ends, in your store account.',
+    defaultMessage: 'Renews automatically until you cancel.',
   },
   terms: {id: 'paywall.terms', defaultMessage: 'Terms'},
   privacy: {id: 'paywall.privacy', defaultMessage: 'Privacy'},
