@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import type {PresetFields} from '../../catalog/types';
+import {useNavigation} from '../../navigation/useNavigation';
 import {useListPresetsQuery} from '../../store/presets';
 import {Chip} from '../Chip';
 import {useDialogs} from '../sheets/useDialogs';
@@ -15,38 +16,46 @@ export function ApplyPresetChip({
   onApply: (fields: PresetFields) => void;
 }): ReactElement {
   const intl = useIntl();
+  const {formatMessage} = intl;
   const {chooseOption} = useDialogs();
-  const {showToast} = useToasts();
+  const {openScreen} = useNavigation();
+  const {showError} = useToasts();
   const runWithStudio = useStudioGate();
-  const {data: presets = []} = useListPresetsQuery();
-  const label = intl.formatMessage(messages.apply);
+  const {refetch: reloadPresets} = useListPresetsQuery();
+  const label = formatMessage(messages.apply);
+
+  function applyNewPreset(): void {
+    openScreen('PresetForm', {preset: {name: '', fields: {}}, onSave: onApply});
+  }
 
   async function choosePreset(): Promise<void> {
-    if (presets.length === 0) {
-      showToast({
-        tone: 'info',
-        message: intl.formatMessage(messages.noPresets),
-      });
-      return;
-    }
-    const chosenFields = await chooseOption({
+    const presets = await reloadPresets().unwrap();
+    const applyChoice = await chooseOption({
       title: label,
-      options: presets.map(({name, fields}) => ({
-        value: fields,
-        label: name,
-        description: describePreset(intl, fields),
-      })),
+      description:
+        presets.length === 0 ? formatMessage(messages.purpose) : undefined,
+      options: [
+        ...presets.map(({name, fields}) => ({
+          value: () => onApply(fields),
+          icon: 'tag' as const,
+          label: name,
+          description: describePreset(intl, fields),
+        })),
+        {
+          value: applyNewPreset,
+          icon: 'plus',
+          label: formatMessage(messages.newPreset),
+        },
+      ],
     });
-    if (chosenFields) {
-      onApply(chosenFields);
-    }
+    applyChoice?.();
   }
 
   return (
     <Chip
       label={label}
       trailingIcon="down"
-      onPress={() => runWithStudio(choosePreset)}
+      onPress={() => runWithStudio(() => choosePreset().catch(showError))}
     />
   );
 }

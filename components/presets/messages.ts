@@ -1,10 +1,11 @@
 import type {MessageTable} from '../../i18n/MessageTable';
 
 export const messages = {
-  apply: {id: 'applyPreset.apply', defaultMessage: 'Apply preset'},
-  noPresets: {
-    id: 'applyPreset.noPresets',
+  apply: {id: 'preset.apply', defaultMessage: 'Apply preset'},
+  newPreset: {id: 'preset.newPreset', defaultMessage: 'New preset'},
+  purpose: {
+    id: 'preset.purpose',
     defaultMessage:
-      'You have no presets yet. Add one under Studio › Presets, or from a work’s menu.',
+      'Save the details that your works share, such as medium and size, and fill them in with one tap.',
   },
 } satisfies MessageTable;

@@ -175,6 +175,23 @@ describe('presets', () => {
     expect(await findField('Year')).toHaveDisplayValue('2020');
   });
 
+  it('applies a preset that is created from the form', async () => {
+    await startSubscription();
+    await addWork(phone.catalog, {title: 'Iris'});
+    await launchApp(phone);
+    await pressControl(/^Iris/);
+    await pressControl('Edit');
+    await pressControl('Apply preset');
+
+    await pressControl('New preset');
+    await fillField('Preset name', 'Oils');
+    await fillField('Medium', 'Oil');
+    await pressControl('Save');
+
+    await findText('Apply preset');
+    expect(await findField('Medium')).toHaveDisplayValue('Oil');
+  });
+
   it('deletes a preset in the manager', async () => {
     await startSubscription();
     await savePreset(phone.catalog, {name: 'Oils', fields: {}});

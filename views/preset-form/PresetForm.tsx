@@ -39,6 +39,7 @@ interface PresetFormValues extends WorkFormValues {
 
 export function PresetForm({
   preset: {id, name, fields},
+  onSave,
 }: RouteParams['PresetForm']): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
@@ -60,11 +61,9 @@ export function PresetForm({
 
   async function saveForm(values: PresetFormValues): Promise<void> {
     try {
-      await savePreset({
-        id,
-        name: values.name,
-        fields: getFilledFields(values, parseValues(values)),
-      }).unwrap();
+      const filledFields = getFilledFields(values, parseValues(values));
+      await savePreset({id, name: values.name, fields: filledFields}).unwrap();
+      onSave?.(filledFields);
       showToast({tone: 'success', message: formatMessage(messages.saved)});
       await closeScreen();
     } catch (error) {

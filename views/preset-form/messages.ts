@@ -2,7 +2,7 @@ import type {MessageTable} from '../../i18n/MessageTable';
 
 export const messages = {
   newTitle: {id: 'presetForm.newTitle', defaultMessage: 'New preset'},
-  editTitle: {id: 'presetForm.editTitle', defaultMessage: 'Preset'},
+  editTitle: {id: 'presetForm.editTitle', defaultMessage: 'Edit preset'},
   name: {id: 'presetForm.name', defaultMessage: 'Preset name'},
   nameHint: {
     id: 'presetForm.nameHint',

@@ -6,6 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {ListGroup} from '../../components/lists/ListGroup';
 import {ListRow} from '../../components/lists/ListRow';
 import {describePreset} from '../../components/presets/describePreset';
+import {messages as presetMessages} from '../../components/presets/messages';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {EmptyState} from '../../components/states/EmptyState';
@@ -36,10 +37,10 @@ export function Presets(): ReactElement {
       return (
         <EmptyState
           title={formatMessage(messages.emptyTitle)}
-          description={formatMessage(messages.emptyDescription)}>
+          description={formatMessage(presetMessages.purpose)}>
           <Button
             icon="plus"
-            label={formatMessage(messages.add)}
+            label={formatMessage(presetMessages.newPreset)}
             onPress={addPreset}
           />
         </EmptyState>
@@ -67,7 +68,7 @@ export function Presets(): ReactElement {
             <IconButton
               icon="plus"
               edge="end"
-              accessibilityLabel={formatMessage(messages.add)}
+              accessibilityLabel={formatMessage(presetMessages.newPreset)}
               onPress={addPreset}
             />
           }
