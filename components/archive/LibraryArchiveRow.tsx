@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {useAbortableTask} from '../../helpers/useAbortableTask';
 import {useServices} from '../../helpers/useServices';
 import {commonMessages} from '../../i18n/commonMessages';
-import type {TaskProgress} from '../../services/task';
+import {TaskCancelledError, type TaskProgress} from '../../services/task';
 import {useExportLibraryMutation} from '../../store/archive';
 import {RowContent} from '../lists/RowContent';
 import {ProgressBar} from '../ProgressBar';
@@ -18,28 +18,33 @@ export function LibraryArchiveRow(): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
   const {shareSheet} = useServices();
-  const {showError} = useToasts();
+  const {showError, showToast} = useToasts();
   const [exportLibrary] = useExportLibraryMutation();
   const [progress, setProgress] = useState<TaskProgress | null>(null);
   const {createSignal, abortTask} = useAbortableTask();
   const title = formatMessage(messages.title);
 
-  async function shareLibrary(): Promise<void> {
+  function createArchive(): Promise<string> {
     setProgress({completedCount: 0, totalCount: 0});
+    return exportLibrary({signal: createSignal(), onProgress: setProgress})
+      .unwrap()
+      .finally(() => setProgress(null));
+  }
+
+  async function shareLibrary(): Promise<void> {
     try {
-      const archivePath = await exportLibrary({
-        signal: createSignal(),
-        onProgress: setProgress,
-      }).unwrap();
-      await shareSheet.shareFiles([archivePath]);
+      await shareSheet.shareFiles([await createArchive()]);
     } catch (error) {
-      showError(
-        error,
-        describeArchiveError(intl, error) ??
-          formatMessage(messages.exportFailed),
-      );
-    } finally {
-      setProgress(null);
+      if (error instanceof TaskCancelledError) {
+        // A user who left the screen would otherwise keep waiting for the ZIP.
+        showToast({tone: 'info', message: formatMessage(messages.cancelled)});
+      } else {
+        showError(
+          error,
+          describeArchiveError(intl, error) ??
+            formatMessage(messages.exportFailed),
+        );
+      }
     }
   }
 
@@ -69,6 +74,7 @@ export function LibraryArchiveRow(): ReactElement {
       trailing={
         <TextButton
           label={formatMessage(commonMessages.cancel)}
+          align="right"
           onPress={abortTask}
         />
       }>

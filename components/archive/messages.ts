@@ -9,6 +9,7 @@ export const messages = {
   },
   preparing: {id: 'archive.preparing', defaultMessage: 'Preparing…'},
   finishing: {id: 'archive.finishing', defaultMessage: 'Writing the ZIP…'},
+  cancelled: {id: 'archive.cancelled', defaultMessage: 'Library ZIP canceled'},
   exportFailed: {
     id: 'archive.exportFailed',
     defaultMessage: 'The ZIP couldn’t be created. Try again.',

@@ -1,16 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {ActivityIndicator} from 'react-native';
 import {describeArchiveError} from '../../components/archive/describeArchiveError';
 import {Button} from '../../components/Button';
 import {ProgressBar} from '../../components/ProgressBar';
+import {RestoreResult} from '../../components/restore/RestoreResult';
 import {Screen} from '../../components/Screen';
 import {useShowSheet} from '../../components/sheets/SheetHost';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useAbortableTask} from '../../helpers/useAbortableTask';
 import {useServices} from '../../helpers/useServices';
+import {useTheme} from '../../helpers/useTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {describeError} from '../../i18n/describeError';
-import {useNavigation} from '../../navigation/useNavigation';
 import {TaskCancelledError, type TaskProgress} from '../../services/task';
 import {useRestoreArchiveMutation} from '../../store/archive';
 import type {RestoreSummary} from '../../studio/archive/restoreLibrary';
@@ -18,7 +20,7 @@ import {messages} from './messages';
 import {SummaryDialog} from './SummaryDialog';
 
 type RestoreStep =
-  | {name: 'idle' | 'restoring' | 'restored'}
+  | {name: 'idle' | 'restoring'}
   | {name: 'checking'; progress: TaskProgress}
   | {name: 'failed'; error: unknown};
 
@@ -26,10 +28,11 @@ export function RestoreArchive(): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
   const {archiver} = useServices();
-  const {openScreen} = useNavigation();
+  const {colors} = useTheme();
   const showSheet = useShowSheet();
   const [restoreArchive] = useRestoreArchiveMutation();
   const [step, setStep] = useState<RestoreStep>({name: 'idle'});
+  const [isRestored, setIsRestored] = useState(false);
   const {createSignal, abortTask} = useAbortableTask();
 
   async function confirmRestore(summary: RestoreSummary): Promise<boolean> {
@@ -47,15 +50,11 @@ export function RestoreArchive(): ReactElement {
     try {
       onProgress({completedCount: 0, totalCount: 1});
       const archiveUri = await archiver.pickArchive();
-      const isRestored =
-        archiveUri !== null &&
-        (await restoreArchive({
-          archiveUri,
-          confirmRestore,
-          signal,
-          onProgress,
-        }).unwrap());
-      setStep({name: isRestored ? 'restored' : 'idle'});
+      if (archiveUri !== null) {
+        const request = {archiveUri, confirmRestore, signal, onProgress};
+        setIsRestored(await restoreArchive(request).unwrap());
+      }
+      setStep({name: 'idle'});
     } catch (error) {
       setStep(
         error instanceof TaskCancelledError
@@ -100,22 +99,7 @@ export function RestoreArchive(): ReactElement {
           <EmptyState
             title={formatMessage(messages.restoring)}
             description={formatMessage(messages.restoringDescription)}>
-            <Button
-              isBusy
-              label={formatMessage(messages.openLibrary)}
-              onPress={() => openScreen('Library')}
-            />
-          </EmptyState>
-        );
-      case 'restored':
-        return (
-          <EmptyState
-            title={formatMessage(messages.restored)}
-            description={formatMessage(messages.restoredDescription)}>
-            <Button
-              label={formatMessage(messages.openLibrary)}
-              onPress={() => openScreen('Library')}
-            />
+            <ActivityIndicator color={colors.accent} />
           </EmptyState>
         );
       case 'failed':
@@ -136,5 +120,5 @@ export function RestoreArchive(): ReactElement {
     }
   }
 
-  return <Screen>{renderStep()}</Screen>;
+  return isRestored ? <RestoreResult /> : <Screen>{renderStep()}</Screen>;
 }

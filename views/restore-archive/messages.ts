@@ -42,18 +42,6 @@ export const messages = {
     id: 'restoreArchive.restoringDescription',
     defaultMessage: 'Keep Recto open until this is done.',
   },
-  restored: {
-    id: 'restoreArchive.restored',
-    defaultMessage: 'Your library is restored',
-  },
-  restoredDescription: {
-    id: 'restoreArchive.restoredDescription',
-    defaultMessage: 'The works from the ZIP are on this phone now.',
-  },
-  openLibrary: {
-    id: 'restoreArchive.openLibrary',
-    defaultMessage: 'Go to the Library',
-  },
 } satisfies MessageTable;
 
 export const countMessages = {
