@@ -17,6 +17,8 @@ interface ScannerScreenProps extends Pick<QrScannerViewProps, 'onScan'> {
   hint: string;
 }
 
+/** A larger hint would leave a small phone no room for the frame. */
+const MAX_HINT_FONT_SCALE = 1.3;
 const FRAME_SIZE_PT = 240;
 const FRAME_PATH =
   'M2 46V22A20 20 0 0122 2h24M194 2h24a20 20 0 0120 20v24M238 194v24a20 20 0 01-20 20h-24M46 238H22a20 20 0 01-20-20v-24';
@@ -48,7 +50,10 @@ export function ScannerScreen({
       layout="fixed"
       header={header}
       footer={
-        <Text align="center" style={styles.hint}>
+        <Text
+          align="center"
+          maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+          style={styles.hint}>
           {hint}
         </Text>
       }>

@@ -4,20 +4,13 @@ import type {WorkQuery} from '../../catalog/library/listWorks';
 import type {WorkTile} from '../../catalog/library/workTiles';
 import {documentKindMessages} from '../../components/documents/messages';
 import {Header} from '../../components/Header';
-import {Icon} from '../../components/Icon';
 import {Divider} from '../../components/lists/Divider';
 import {ScreenList} from '../../components/lists/ScreenList';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {SearchField} from '../../components/SearchField';
-import {EmptyState} from '../../components/states/EmptyState';
-import {ErrorState} from '../../components/states/ErrorState';
-import {NoMatches} from '../../components/states/NoMatches';
-import {Skeleton} from '../../components/states/Skeleton';
-import {WorkSummary} from '../../components/works/WorkSummary';
 import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
-import {Touchable} from '../../components/Touchable';
 import {useLibraryWorks} from '../../components/works/useLibraryWorks';
 import {useDebouncedValue} from '../../helpers/useDebouncedValue';
 import {commonMessages} from '../../i18n/commonMessages';
@@ -25,10 +18,11 @@ import {useBackButton} from '../../navigation/useBackButton';
 import {useListWorkIdsMutation} from '../../store/works';
 import {MAX_DOCUMENT_WORK_COUNT} from '../../studio/documents/DocumentRequest';
 import type {DocumentKind} from '../../studio/documents/types';
-import {CheckMark} from './CheckMark';
+import {ChooserPlaceholder} from './ChooserPlaceholder';
 import {CollectionChips} from './CollectionChips';
 import {messages} from './messages';
 import {SelectionFooter} from './SelectionFooter';
+import {WorkOption} from './WorkOption';
 
 interface WorkChooserProps {
   kind: DocumentKind;
@@ -59,6 +53,8 @@ export function WorkChooser({
   const [listWorkIds] = useListWorkIdsMutation();
   const allowsMultiple =
     kind === 'booklet' || kind === 'labels' || initialWorkIds.length > 1;
+  const isFiltered = Boolean(query.search || collectionId);
+  const isLibraryEmpty = state === 'empty' && !isFiltered;
   const kindName = formatMessage(documentKindMessages[kind]);
   useBackButton(onCancel);
 
@@ -84,61 +80,15 @@ export function WorkChooser({
     setCollectionId(undefined);
   }
 
-  function renderPlaceholder(): ReactElement {
-    if (state === 'error') {
-      return <ErrorState onRetry={reloadWorks} />;
-    }
-    if (state === 'loading') {
-      return <Skeleton heights={[56, 56, 56, 56]} />;
-    }
-    if (query.search || collectionId) {
-      return (
-        <NoMatches
-          description={formatMessage(messages.noMatches)}
-          clearLabel={formatMessage(messages.showAll)}
-          onClear={clearFilters}
-        />
-      );
-    }
-    return (
-      <EmptyState
-        title={formatMessage(messages.noWorksTitle)}
-        description={formatMessage(messages.noWorksDescription)}
-      />
-    );
-  }
-
-  function renderWork({
-    id,
-    title,
-    artist,
-    year,
-    inventoryNumber,
-    thumbnail,
-  }: WorkTile): ReactElement {
-    const isSelected = selectedIds.includes(id);
-    const summary = {
-      image: thumbnail,
-      title,
-      details: [year, inventoryNumber ?? artist],
-    };
+  function renderWork(tile: WorkTile): ReactElement {
     return allowsMultiple ? (
-      <Touchable
-        role="checkbox"
-        aria-checked={isSelected}
-        onPress={() => toggleWork(id)}>
-        <WorkSummary
-          {...summary}
-          trailing={<CheckMark isChecked={isSelected} />}
-        />
-      </Touchable>
+      <WorkOption
+        tile={tile}
+        isChecked={selectedIds.includes(tile.id)}
+        onPress={() => toggleWork(tile.id)}
+      />
     ) : (
-      <Touchable onPress={() => onChoose([id])}>
-        <WorkSummary
-          {...summary}
-          trailing={<Icon name="next" size={16} color="textSecondary" />}
-        />
-      </Touchable>
+      <WorkOption tile={tile} onPress={() => onChoose([tile.id])} />
     );
   }
 
@@ -169,7 +119,8 @@ export function WorkChooser({
         />
       }
       footer={
-        allowsMultiple && (
+        allowsMultiple &&
+        !isLibraryEmpty && (
           <SelectionFooter
             count={selectedIds.length}
             onContinue={() => onChoose(selectedIds)}
@@ -197,18 +148,29 @@ export function WorkChooser({
                   : kindName
               }
             />
-            <SearchField
-              placeholder={formatMessage(messages.search)}
-              value={search}
-              onChangeText={setSearch}
-            />
-            <CollectionChips
-              collectionId={collectionId}
-              onChange={setCollectionId}
-            />
+            {!isLibraryEmpty && (
+              <>
+                <SearchField
+                  placeholder={formatMessage(messages.search)}
+                  value={search}
+                  onChangeText={setSearch}
+                />
+                <CollectionChips
+                  collectionId={collectionId}
+                  onChange={setCollectionId}
+                />
+              </>
+            )}
           </>
         }
-        ListEmptyComponent={renderPlaceholder()}
+        ListEmptyComponent={
+          <ChooserPlaceholder
+            state={state}
+            isFiltered={isFiltered}
+            onRetry={reloadWorks}
+            onClearFilters={clearFilters}
+          />
+        }
       />
     </Screen>
   );

@@ -38,7 +38,11 @@ export const messages = {
   noWorksDescription: {
     id: 'newDocument.noWorksDescription',
     defaultMessage:
-      'Capture or import a work in the Library, then come back to create its documents.',
+      'Capture or import a work, then come back to create its documents.',
+  },
+  openLibrary: {
+    id: 'newDocument.openLibrary',
+    defaultMessage: 'Go to the Library',
   },
   missingWorksTitle: {
     id: 'newDocument.missingWorksTitle',
