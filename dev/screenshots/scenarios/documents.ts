@@ -1,18 +1,8 @@
+import {runWithSlowTasks} from '../runWithSlowTasks';
 import type {ScreenshotSession} from '../ScreenshotSession';
 
 async function startSubscription(session: ScreenshotSession): Promise<void> {
   await session.controls.getByText('Start the subscription').click();
-}
-
-async function startDocument(
-  session: ScreenshotSession,
-  name: RegExp,
-): Promise<void> {
-  await session.openSampleLibrary();
-  await session.openSection('Studio');
-  await session.saveScreenshot('studio', 'locked');
-  await startSubscription(session);
-  await session.pressControl(name);
 }
 
 async function waitForViewer(session: ScreenshotSession): Promise<void> {
@@ -22,7 +12,12 @@ async function waitForViewer(session: ScreenshotSession): Promise<void> {
 export async function showWorkDocuments(
   session: ScreenshotSession,
 ): Promise<void> {
-  await startDocument(session, /^Passport/);
+  await session.openSampleLibrary();
+  await session.openSection('Studio');
+  await session.saveScreenshot('studio', 'locked');
+  await startSubscription(session);
+  await session.pressControl(/^Passport/);
+  await session.waitForText('Harbor at Dusk');
   await session.saveScreenshot('work-chooser', 'single');
   await session.pressControl(/^Harbor at Dusk/);
   await session.saveScreenshot('passport-options', 'top');
@@ -53,11 +48,42 @@ export async function showWorkDocuments(
   await session.saveScreenshot('studio', 'subscribed');
   await session.pressControl(/^Saved documents/);
   await session.saveScreenshot('saved-documents', 'content');
+  await session.pressControl(/^Actions for Certificate/);
+  await session.saveScreenshot('saved-documents', 'actions');
+  await session.pressBackButton();
+
+  const databaseReads = session.controls.getByLabel('Database reads');
+  await databaseReads.selectOption('stalled');
+  await session.pressControl(/^Blue Fern/);
+  await session.saveScreenshot('document-viewer', 'loading');
+  await databaseReads.selectOption('failing');
+  await session.saveScreenshot('document-viewer', 'error');
+}
+
+async function showChooserPlaceholders(
+  session: ScreenshotSession,
+): Promise<void> {
+  const databaseReads = session.controls.getByLabel('Database reads');
+  const searchField = session.screen.getByPlaceholder(/^Search/);
+  await searchField.fill('bronze');
+  await session.waitForText('No matches');
+  await session.saveScreenshot('work-chooser', 'no-matches');
+  await databaseReads.selectOption('stalled');
+  await searchField.fill('marble');
+  await session.saveScreenshot('work-chooser', 'loading');
+  await databaseReads.selectOption('failing');
+  await session.saveScreenshot('work-chooser', 'error');
+  await databaseReads.selectOption('normal');
+  await searchField.fill('');
 }
 
 export async function showBooklet(session: ScreenshotSession): Promise<void> {
   const {mouse} = session.page;
-  await startDocument(session, /^Portfolio booklet/);
+  await session.openSampleLibrary();
+  await startSubscription(session);
+  await session.openSection('Studio');
+  await session.pressControl(/^Portfolio booklet/);
+  await showChooserPlaceholders(session);
   await session.pressControl('Select all');
   await session.pressControl(/^Red Field/);
   await session.saveScreenshot('work-chooser', 'multiple');
@@ -74,24 +100,20 @@ export async function showBooklet(session: ScreenshotSession): Promise<void> {
   await session.saveScreenshot('booklet-editor', 'dragging');
   await mouse.up();
   await session.saveScreenshot('booklet-editor', 'reordered');
-  await session.pressControl('Create PDF');
-  await session.saveScreenshot('booklet-editor', 'progress');
-}
-
-export async function showEmptyStudio(
-  session: ScreenshotSession,
-): Promise<void> {
-  await session.openEmptyLibrary();
-  await session.openSection('Studio');
-  await session.pressControl(/^Saved documents/);
-  await session.saveScreenshot('saved-documents', 'empty');
-  await session.pressControl('Create a document');
-  await startSubscription(session);
-  await session.pressControl(/^Spec sheet/);
-  await session.saveScreenshot('work-chooser', 'empty');
+  await handle.click();
+  await session.saveScreenshot('booklet-editor', 'move-menu');
+  await session.pressControl('Move to the top');
+  await runWithSlowTasks(session.page, async () => {
+    await session.pressControl('Create PDF');
+    await session.waitForText(/^[3-9] of/);
+    await session.saveScreenshot('booklet-editor', 'progress');
+  });
+  await waitForViewer(session);
+  await session.saveScreenshot('document-viewer', 'booklet');
 }
 
 export async function showScanner(session: ScreenshotSession): Promise<void> {
+  const cameraPermission = session.controls.getByLabel('Camera permission');
   const codeInput = session.controls.getByLabel('Code text');
   await session.openSampleLibrary();
   await session.pressControl(/^Harbor at Dusk/);
@@ -118,6 +140,11 @@ export async function showScanner(session: ScreenshotSession): Promise<void> {
 
   await session.getControl('Undo').waitFor();
   await session.getControl('Undo').waitFor({state: 'hidden'});
+  await cameraPermission.selectOption('blocked');
+  await session.pressControl('Scan a label');
+  await session.saveScreenshot('scan-label', 'permission-denied');
+  await session.pressControl('Close');
+  await cameraPermission.selectOption('granted');
   await session.pressControl('Scan a label');
   await session.saveScreenshot('scan-label', 'scanning');
   await codeInput.fill('https://example.com');
