@@ -9,7 +9,9 @@ interface WorkSummaryProps {
   image: Thumbnail | ImageVersion | null;
   title: string;
   /** Joined into one line under the title, without the empty ones. */
-  details: (string | number | null)[];
+  details?: (string | number | null)[];
+  /** Wraps, unlike `details`, so that none of it is cut off. */
+  description?: string;
   trailing?: ReactNode;
 }
 
@@ -19,7 +21,8 @@ const THUMBNAIL_BOUNDS = {width: 56, height: 56};
 export function WorkSummary({
   image,
   title,
-  details,
+  details = [],
+  description,
   trailing,
 }: WorkSummaryProps): ReactElement {
   const caption = details.filter(Boolean).join(' · ');
@@ -35,6 +38,11 @@ export function WorkSummary({
         {caption !== '' && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {caption}
+          </Text>
+        )}
+        {description !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {description}
           </Text>
         )}
       </View>
