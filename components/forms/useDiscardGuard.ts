@@ -1,7 +1,5 @@
-import {useIntl} from 'react-intl';
-import {commonMessages} from '../../i18n/commonMessages';
 import {useBackButton} from '../../navigation/useBackButton';
-import {useDialogs} from '../sheets/useDialogs';
+import {useConfirmDiscard} from './useConfirmDiscard';
 
 /**
  * Returns a function that calls `leaveScreen`, after asking if there are unsaved
@@ -11,20 +9,10 @@ export function useDiscardGuard(
   hasUnsavedChanges: boolean,
   leaveScreen: () => void,
 ): () => Promise<void> {
-  const {formatMessage} = useIntl();
-  const {confirmAction} = useDialogs();
+  const confirmDiscard = useConfirmDiscard();
 
   async function requestLeave(): Promise<void> {
-    const canLeave =
-      !hasUnsavedChanges ||
-      (await confirmAction({
-        title: formatMessage(commonMessages.discardTitle),
-        description: formatMessage(commonMessages.discardDescription),
-        confirmLabel: formatMessage(commonMessages.discard),
-        cancelLabel: formatMessage(commonMessages.keepEditing),
-        isDestructive: true,
-      }));
-    if (canLeave) {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
       leaveScreen();
     }
   }

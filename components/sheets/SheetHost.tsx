@@ -13,6 +13,7 @@ import {MOTION_DURATION_MS} from '../../helpers/theme';
 import {useRequiredContext} from '../../helpers/useRequiredContext';
 import {BehindSheetContext} from '../../navigation/useBackButton';
 import {ErrorState} from '../states/ErrorState';
+import {useToastsAtTop} from '../toasts/ToastHost';
 import {Sheet} from './Sheet';
 
 /**
@@ -43,6 +44,8 @@ export function useShowSheet(): ShowSheet {
 export function SheetHost({children}: {children: ReactNode}): ReactElement {
   const [sheet, setSheet] = useState<SheetState | null>(null);
   const latestSheet = useRef<SheetState | null>(null);
+  const isSheetOpen = sheet?.isOpen ?? false;
+  useToastsAtTop(isSheetOpen);
 
   const showSheet = useCallback<ShowSheet>(
     (renderContent, {isDismissible} = {isDismissible: true}) =>
@@ -92,13 +95,8 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
 
   return (
     <SheetContext value={showSheet}>
-      <View
-        collapsable={false}
-        aria-hidden={sheet?.isOpen}
-        style={styles.screen}>
-        <BehindSheetContext value={sheet?.isOpen ?? false}>
-          {children}
-        </BehindSheetContext>
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.screen}>
+        <BehindSheetContext value={isSheetOpen}>{children}</BehindSheetContext>
       </View>
       {sheet && (
         <Sheet

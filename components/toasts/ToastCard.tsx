@@ -10,7 +10,7 @@ import {
 import {ThemeContext} from '../../helpers/useTheme';
 import type {Toast} from '../../store/toast';
 import {Icon} from '../Icon';
-import {Text} from '../Text';
+import {MaxFontScaleContext, Text} from '../Text';
 
 const TONE_ICONS = {
   success: {name: 'check', color: 'success'},
@@ -18,21 +18,26 @@ const TONE_ICONS = {
   info: {name: 'info', color: 'text'},
 } as const;
 
+/** Larger text would make a toast cover half of a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
 /** Dark in both themes, so that it stands out from the screen. */
 export function ToastCard({toast}: {toast: Toast}): ReactElement {
   return (
     <ThemeContext value={darkTheme}>
-      <View style={styles.card}>
-        <Icon {...TONE_ICONS[toast.tone]} />
-        <Text numberOfLines={6} style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.action && (
-          <Text variant="action" color="accent">
-            {toast.action.label}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <View style={styles.card}>
+          <Icon {...TONE_ICONS[toast.tone]} />
+          <Text numberOfLines={6} style={styles.message}>
+            {toast.message}
           </Text>
-        )}
-      </View>
+          {toast.action && (
+            <Text variant="action" color="accent">
+              {toast.action.label}
+            </Text>
+          )}
+        </View>
+      </MaxFontScaleContext>
     </ThemeContext>
   );
 }

@@ -1,35 +1,41 @@
 import {
   createContext,
   useEffect,
-  useRef,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {StyleSheet, View, type Animated, type ViewStyle} from 'react-native';
-import {NotifierRoot} from 'react-native-notifier';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {MOTION_DURATION_MS, spacing} from '../../helpers/theme';
+import {spacing} from '../../helpers/theme';
 import {useRequiredContext} from '../../helpers/useRequiredContext';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
-import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
-import {selectToast, setToast, type Toast} from '../../store/toast';
-import {ToastCard} from './ToastCard';
+import {useStoreSelector} from '../../store/hooks';
+import {selectToast} from '../../store/toast';
+import {ToastNotifier} from './ToastNotifier';
 
-const BRIEF_DURATION_MS = 3500;
-const LONG_DURATION_MS = 7000;
+interface ToastPlacement {
+  setClearancePt: (clearancePt: number) => void;
+  setIsAtTop: (isAtTop: boolean) => void;
+}
 
-const ClearanceContext = createContext<((clearancePt: number) => void) | null>(
-  null,
-);
+const PlacementContext = createContext<ToastPlacement | null>(null);
+
+function useToastPlacement(): ToastPlacement {
+  return useRequiredContext(PlacementContext, 'PlacementContext');
+}
 
 /** Keeps toasts `clearancePt` above the bottom of the safe area. */
 export function useToastClearance(clearancePt: number): void {
-  const setClearancePt = useRequiredContext(
-    ClearanceContext,
-    'ClearanceContext',
-  );
+  const {setClearancePt} = useToastPlacement();
   useEffect(() => setClearancePt(clearancePt), [clearancePt, setClearancePt]);
+}
+
+/** Moves toasts to the top of the screen, where they cannot cover a sheet's buttons. */
+export function useToastsAtTop(isAtTop: boolean): void {
+  const {setIsAtTop} = useToastPlacement();
+  useEffect(() => setIsAtTop(isAtTop), [isAtTop, setIsAtTop]);
 }
 
 /** Draws the current toast above `children` while their screen is visible. */
@@ -38,77 +44,21 @@ export function ToastHost({children}: {children: ReactNode}): ReactElement {
   const isScreenVisible = useIsScreenVisible();
   const insets = useSafeAreaInsets();
   const [clearancePt, setClearancePt] = useState(0);
+  const [isAtTop, setIsAtTop] = useState(false);
+  const placement = useMemo(() => ({setClearancePt, setIsAtTop}), []);
+  const position = isAtTop
+    ? {top: insets.top + spacing.xs}
+    : {bottom: insets.bottom + clearancePt + spacing.md};
   return (
-    <ClearanceContext value={setClearancePt}>
+    <PlacementContext value={placement}>
       {children}
       {toast && isScreenVisible && (
-        <View
-          style={[
-            styles.area,
-            {bottom: insets.bottom + clearancePt + spacing.md},
-          ]}>
+        <View style={[styles.area, position]}>
           <ToastNotifier key={toast.message} toast={toast} />
         </View>
       )}
-    </ClearanceContext>
+    </PlacementContext>
   );
-}
-
-function ToastNotifier({toast}: {toast: Toast}): ReactElement {
-  const dispatch = useStoreDispatch();
-  const notifierRef = useRef<NotifierRoot>(null);
-
-  useEffect(() => {
-    const clearToast = (): unknown => dispatch(setToast(null));
-    notifierRef.current?.showNotification({
-      Component: ToastCard,
-      componentProps: {toast},
-      onPress: () => {
-        clearToast();
-        toast.action?.onPress();
-      },
-    });
-    const isBrief = toast.tone === 'success' && !toast.action;
-    const timer = setTimeout(
-      clearToast,
-      isBrief ? BRIEF_DURATION_MS : LONG_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [dispatch, toast]);
-
-  return (
-    <NotifierRoot
-      ref={notifierRef}
-      omitGlobalMethodsHookup
-      duration={0}
-      swipeEnabled={false}
-      animationDuration={MOTION_DURATION_MS}
-      containerStyle={getBottomPlacement}
-    />
-  );
-}
-
-/** The notifier slides down from the top edge, with `translateY` rising to 0. This mirrors it. */
-function getBottomPlacement(
-  translateY: Animated.Value,
-): Animated.WithAnimatedObject<ViewStyle> {
-  const inputRange = [-200, 0];
-  return {
-    position: 'relative',
-    opacity: translateY.interpolate({
-      inputRange,
-      outputRange: [0, 1],
-      extrapolate: 'clamp',
-    }),
-    transform: [
-      {
-        translateY: translateY.interpolate({
-          inputRange,
-          outputRange: [spacing.xl, 0],
-        }),
-      },
-    ],
-  };
 }
 
 const styles = StyleSheet.create({
