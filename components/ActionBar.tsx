@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
-import {radii, spacing, TOUCH_TARGET_PT} from '../helpers/theme';
+import {View} from 'react-native';
+import {
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+  TOUCH_TARGET_PT,
+} from '../helpers/theme';
 import {createThemedStyles} from '../helpers/useTheme';
 import {Icon} from './Icon';
 import type {IconName} from './iconPaths';
@@ -15,16 +20,20 @@ export interface BarAction {
   isSelected?: boolean;
 }
 
-/** A row of round, labelled buttons. It scrolls when large text makes it wider than the screen. */
-export function ActionBar({actions}: {actions: BarAction[]}): ReactElement {
+interface ActionBarProps {
+  actions: BarAction[];
+  /** Uses most of the screen's side padding too, so that five actions fit a narrow phone. */
+  extendsIntoPadding?: boolean;
+}
+
+/** A row of round, labelled buttons. It wraps when large text makes it wider than the screen. */
+export function ActionBar({
+  actions,
+  extendsIntoPadding,
+}: ActionBarProps): ReactElement {
   const styles = useThemedStyles();
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.actions}>
+    <View style={[styles.bar, extendsIntoPadding && styles.extendedBar]}>
       {actions.map(({icon, label, onPress, isDisabled, isSelected}) => (
         <Touchable
           key={label}
@@ -36,22 +45,24 @@ export function ActionBar({actions}: {actions: BarAction[]}): ReactElement {
           <View style={[styles.circle, isSelected && styles.selectedCircle]}>
             <Icon name={icon} color={isSelected ? 'background' : 'text'} />
           </View>
-          <Text variant="label">{label}</Text>
+          <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {label}
+          </Text>
         </Touchable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const useThemedStyles = createThemedStyles(({colors}) => ({
-  bar: {flexGrow: 0, flexShrink: 0},
-  actions: {flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xs},
-  action: {
-    alignItems: 'center',
-    gap: 6,
-    minWidth: 56,
-    paddingHorizontal: spacing.xs,
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    gap: spacing.sm,
   },
+  extendedBar: {marginHorizontal: -spacing.lg},
+  action: {alignItems: 'center', gap: 6},
   circle: {
     width: TOUCH_TARGET_PT,
     height: TOUCH_TARGET_PT,

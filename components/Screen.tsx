@@ -5,8 +5,9 @@ import {MAX_CONTENT_WIDTH_PT, spacing, type ColorRole} from '../helpers/theme';
 import {useLayoutSize} from '../helpers/useLayoutSize';
 import {createThemedStyles, useTheme} from '../helpers/useTheme';
 import {Header} from './Header';
-import {useToastClearance} from './toasts/ToastHost';
 import {KeyboardSafeView} from './KeyboardSafeView';
+import {Divider} from './lists/Divider';
+import {useToastClearance} from './toasts/ToastHost';
 
 interface ScreenProps {
   children: ReactNode;
@@ -81,6 +82,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {hasFooter && layout === 'list' && <Divider />}
         {hasFooter && (
           <View
             onLayout={handleFooterLayout}

@@ -77,6 +77,8 @@ export const radii = {input: 12, group: 16, sheet: 24, pill: 999};
 export const TOUCH_TARGET_PT = 44;
 /** Forms, lists and sheets stay this narrow on a tablet. */
 export const MAX_CONTENT_WIDTH_PT = 640;
+/** Like the platforms' own bars, ours grow less than the content with the system's text size. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 export const MOTION_DURATION_MS = 200;
 
 export const typography = {

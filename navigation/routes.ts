@@ -11,6 +11,7 @@ export interface RouteParams {
   Library: undefined;
   Collections: undefined;
   Collection: {collectionId: string};
+  AddToCollection: {collectionId: string};
   Settings: undefined;
   Trash: undefined;
   About: undefined;

@@ -9,6 +9,7 @@ import {DocumentViewer} from '../views/document-viewer/DocumentViewer';
 import {DocumentsSheet} from '../views/documents-sheet/DocumentsSheet';
 import {DuplicateNumbers} from '../views/duplicate-numbers/DuplicateNumbers';
 import {Export} from '../views/export/Export';
+import {AddToCollection} from '../views/library/AddToCollection';
 import {CollectionLibrary} from '../views/library/CollectionLibrary';
 import {Library} from '../views/library/Library';
 import {Licenses} from '../views/licenses/Licenses';
@@ -46,6 +47,7 @@ export const screenRegistry: ScreenRegistry = {
   Library: {Component: Library, presentation: 'section'},
   Collections: {Component: Collections, presentation: 'section'},
   Collection: {Component: CollectionLibrary, presentation: 'push'},
+  AddToCollection: {Component: AddToCollection, presentation: 'modal'},
   Settings: {Component: Settings, presentation: 'section'},
   About: {Component: About, presentation: 'push'},
   Licenses: {Component: Licenses, presentation: 'push'},

@@ -26,33 +26,45 @@ interface OptionsDialogProps<Value> extends OptionsRequest<Value> {
 export function OptionsDialog<Value>({
   title,
   description,
+  ...listProps
+}: OptionsDialogProps<Value>): ReactElement {
+  return (
+    <>
+      <SheetTitle
+        title={title}
+        description={description}
+        maxTitleLineCount={3}
+      />
+      <OptionList {...listProps} />
+    </>
+  );
+}
+
+export function OptionList<Value>({
   options,
   selectedValue,
   onClose,
-}: OptionsDialogProps<Value>): ReactElement {
+}: Omit<OptionsDialogProps<Value>, keyof SheetTitleProps>): ReactElement {
   const isMenu = selectedValue === undefined;
   return (
-    <>
-      <SheetTitle title={title} description={description} />
-      <ListGroup>
-        {options.map((option, index) => (
-          <Touchable
-            key={index}
-            role={isMenu ? 'button' : 'radio'}
-            aria-label={option.label}
-            accessibilityHint={option.description}
-            aria-checked={isMenu ? undefined : option.value === selectedValue}
-            onPress={() => onClose(option.value)}>
-            <RowContent
-              title={option.label}
-              titleColor={option.isDestructive ? 'danger' : 'text'}
-              description={option.description}
-              icon={option.icon}
-              trailing={option.value === selectedValue && <Icon name="check" />}
-            />
-          </Touchable>
-        ))}
-      </ListGroup>
-    </>
+    <ListGroup>
+      {options.map((option, index) => (
+        <Touchable
+          key={index}
+          role={isMenu ? 'button' : 'radio'}
+          aria-label={option.label}
+          accessibilityHint={option.description}
+          aria-checked={isMenu ? undefined : option.value === selectedValue}
+          onPress={() => onClose(option.value)}>
+          <RowContent
+            title={option.label}
+            titleColor={option.isDestructive ? 'danger' : 'text'}
+            description={option.description}
+            icon={option.icon}
+            trailing={option.value === selectedValue && <Icon name="check" />}
+          />
+        </Touchable>
+      ))}
+    </ListGroup>
   );
 }

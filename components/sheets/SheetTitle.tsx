@@ -11,10 +11,11 @@ export interface SheetTitleProps {
 export function SheetTitle({
   title,
   description,
-}: SheetTitleProps): ReactElement {
+  maxTitleLineCount,
+}: SheetTitleProps & {maxTitleLineCount?: number}): ReactElement {
   return (
     <View style={styles.block}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" numberOfLines={maxTitleLineCount}>
         {title}
       </Text>
       {description !== undefined && (

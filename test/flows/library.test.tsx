@@ -222,9 +222,21 @@ describe('selection', () => {
     await pressControl('Delete');
     await findText('No works yet');
 
-    fireEvent.press(await findText('Undo'));
+    await pressControl('Undo');
 
     await expectTitles(['Iris']);
+  });
+
+  it('keeps a work that a search hides when Select all adds the matches', async () => {
+    await addWorks({title: 'Iris'}, {title: 'Marsh'});
+    await launchApp(phone);
+    await selectWork('Iris');
+    await fillField(SEARCH_LABEL, 'marsh');
+    await expectTitles(['Marsh']);
+
+    await pressControl('Select all');
+
+    expect(await findText('2 selected')).toBeOnTheScreen();
   });
 
   it('ends on the back button', async () => {
@@ -266,6 +278,20 @@ describe('Collections', () => {
     await openSection('Collections');
 
     await pressControl('Flowers, 1 work');
+
+    await expectTitles(['Iris']);
+  });
+
+  it('adds works from inside an empty collection', async () => {
+    await addWorks({title: 'Iris'}, {title: 'Marsh'});
+    await addCollection('Flowers');
+    await launchApp(phone);
+    await openSection('Collections');
+    await pressControl('Flowers, 0 works');
+
+    await pressControl('Add works');
+    await pressControl(/^Iris,/);
+    await pressControl('Add to collection');
 
     await expectTitles(['Iris']);
   });

@@ -5,6 +5,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {createCollection} from '../../catalog/collections/collections';
 import {trashWorks} from '../../catalog/trash/trash';
 import {purgeWorks} from '../../catalog/trash/purge';
 import {editWorks} from '../../catalog/works/editWorks';
@@ -83,7 +84,7 @@ async function importPhotos({services}, count) {
   });
   await pressControl('Import');
   for (let number = 1; number <= count; number++) {
-    await findText(count > 1 ? RegExp(`^Correct.*${number} of`) : /^Correct/);
+    await findText(count > 1 ? RegExp(`${number} of ${count}$`) : /^Correct/);
     await pressControl('Save');
   }
 }
@@ -260,6 +261,18 @@ describe('metadata form', () => {
     expect(await findText('Garden')).toBeOnTheScreen();
   });
 
+  it('adds the work to a collection that has no chip', async () => {
+    const phone = await createPhoneWithIris();
+    for (let number = 1; number <= 9; number++) {
+      await createCollection(phone.catalog, `Series ${number}`);
+    }
+    await openForm(phone);
+
+    await pressControls('1 more', 'Series 9');
+
+    expect(await findControl('Series 9', {checked: true})).toBeOnTheScreen();
+  });
+
   it('does not overwrite a field that changed elsewhere while it was open', async () => {
     const phone = await createPhoneWithIris();
     await openForm(phone);
@@ -415,7 +428,7 @@ describe('work detail', () => {
     await pressControls('More actions', 'Delete work', 'Delete');
     await findText('No works yet');
 
-    fireEvent.press(await findText('Undo'));
+    await pressControl('Undo');
 
     expect(await findControl(/^Iris,/)).toBeOnTheScreen();
   });

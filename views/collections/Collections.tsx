@@ -83,7 +83,7 @@ export function Collections(): ReactElement {
             <ScreenTitle title={formatMessage(messages.title)} />
             {!hasNoCollections && (
               <SearchField
-                placeholder={formatMessage(messages.search)}
+                placeholder={formatMessage(collectionMessages.search)}
                 value={search}
                 onChangeText={setSearch}
               />

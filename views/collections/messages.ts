@@ -2,7 +2,6 @@ import type {MessageTable} from '../../i18n/MessageTable';
 
 export const messages = {
   title: {id: 'collections.title', defaultMessage: 'Collections'},
-  search: {id: 'collections.search', defaultMessage: 'Search collections'},
   emptyTitle: {
     id: 'collections.emptyTitle',
     defaultMessage: 'No collections yet',

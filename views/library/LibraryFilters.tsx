@@ -3,8 +3,13 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {WorkQuery, WorkSort} from '../../catalog/library/listWorks';
-import {WORK_STATUSES, type WorkStatus} from '../../catalog/types';
+import {
+  WORK_STATUSES,
+  type Collection,
+  type WorkStatus,
+} from '../../catalog/types';
 import {Chip} from '../../components/Chip';
+import {CollectionDialog} from '../../components/collections/CollectionDialog';
 import {Icon} from '../../components/Icon';
 import {SearchField} from '../../components/SearchField';
 import {useDialogs} from '../../components/sheets/useDialogs';
@@ -14,7 +19,6 @@ import {Touchable} from '../../components/Touchable';
 import {spacing} from '../../helpers/theme';
 import {statusMessages} from '../../i18n/workMessages';
 import {useFindCollectionQuery} from '../../store/collections';
-import {CollectionFilterDialog} from './CollectionFilterDialog';
 import {messages, sortMessages} from './messages';
 
 interface LibraryFiltersProps {
@@ -39,14 +43,19 @@ export function LibraryFilters({
   const sortLabel = formatMessage(sortMessages[query.sort]);
 
   async function chooseCollection(): Promise<void> {
-    const collectionId = await showSheet<string | null>(closeSheet => (
-      <CollectionFilterDialog
-        selectedId={query.collectionId}
+    const choice = await showSheet<Collection | 'all'>(closeSheet => (
+      <CollectionDialog
+        title={formatMessage(messages.collection)}
+        emptyDescription={formatMessage(messages.noCollections)}
+        leadingOptions={[
+          {value: 'all', label: formatMessage(messages.allCollections)},
+        ]}
+        selectedValue={query.collectionId ?? 'all'}
         onClose={closeSheet}
       />
     ));
-    if (collectionId !== undefined) {
-      onChange({collectionId});
+    if (choice) {
+      onChange({collectionId: choice === 'all' ? null : choice.id});
     }
   }
 

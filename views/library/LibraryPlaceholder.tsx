@@ -1,24 +1,20 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
 import {NoMatches} from '../../components/states/NoMatches';
 import {Skeleton} from '../../components/states/Skeleton';
-import {spacing} from '../../helpers/theme';
-import {useNavigation} from '../../navigation/useNavigation';
-import {EmptyLibrary} from './EmptyLibrary';
-import {messages} from './messages';
 import type {LibraryWorks} from '../../components/works/useLibraryWorks';
+import {spacing} from '../../helpers/theme';
+import {messages} from './messages';
+import type {LibraryQuery} from './useLibraryQuery';
 
 interface LibraryPlaceholderProps {
   works: LibraryWorks;
-  isWholeLibrary: boolean;
-  hasFilter: boolean;
-  hasSearch: boolean;
-  onClear: () => void;
+  libraryQuery: LibraryQuery;
+  /** Shown when there are no works even without a search or filter. */
+  children: ReactNode;
 }
 
 /** A list does not stretch its empty component, so this share of the display's height centers it. */
@@ -27,13 +23,10 @@ const HEIGHT_FRACTION = 0.66;
 /** Takes the place of the grid while there are no works to show. */
 export function LibraryPlaceholder({
   works,
-  isWholeLibrary,
-  hasFilter,
-  hasSearch,
-  onClear,
+  libraryQuery: {hasFilter, hasSearch, clearFilters},
+  children,
 }: LibraryPlaceholderProps): ReactElement {
   const {formatMessage} = useIntl();
-  const {openScreen} = useNavigation();
   const minHeight = useSafeAreaFrame().height * HEIGHT_FRACTION;
 
   if (works.state === 'loading') {
@@ -52,7 +45,7 @@ export function LibraryPlaceholder({
       <NoMatches
         description={formatMessage(messages.noFilterMatchesDescription)}
         clearLabel={formatMessage(messages.clearFilters)}
-        onClear={onClear}
+        onClear={clearFilters}
       />
     );
   }
@@ -60,26 +53,11 @@ export function LibraryPlaceholder({
     return (
       <NoMatches
         description={formatMessage(messages.noMatchesDescription)}
-        onClear={onClear}
+        onClear={clearFilters}
       />
     );
   }
-  return (
-    <View style={{minHeight}}>
-      {isWholeLibrary ? (
-        <EmptyLibrary />
-      ) : (
-        <EmptyState
-          title={formatMessage(messages.emptyCollectionTitle)}
-          description={formatMessage(messages.emptyCollectionDescription)}>
-          <Button
-            label={formatMessage(messages.openLibrary)}
-            onPress={() => openScreen('Library')}
-          />
-        </EmptyState>
-      )}
-    </View>
-  );
+  return <View style={{minHeight}}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

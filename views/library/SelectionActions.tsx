@@ -63,6 +63,7 @@ export function SelectionActions({
   ];
   return (
     <ActionBar
+      extendsIntoPadding
       actions={actions.map(action => ({
         ...action,
         isDisabled: workIds.length === 0,

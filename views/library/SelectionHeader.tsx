@@ -4,55 +4,58 @@ import type {WorkQuery} from '../../catalog/library/listWorks';
 import {Header} from '../../components/Header';
 import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
-import {commonMessages} from '../../i18n/commonMessages';
+import type {LibraryWorks} from '../../components/works/useLibraryWorks';
 import {useBackButton} from '../../navigation/useBackButton';
 import {useListWorkIdsMutation} from '../../store/works';
 import {messages} from './messages';
+import type {Selection} from './useSelection';
 
 interface SelectionHeaderProps {
   query: WorkQuery;
-  selectedCount: number;
-  totalCount: number | undefined;
-  onSelect: (workIds: string[]) => void;
-  onDone: () => void;
+  works: LibraryWorks;
+  selection: Selection;
+  closeLabel: string;
+  onClose: () => void;
 }
 
 export function SelectionHeader({
   query,
-  selectedCount,
-  totalCount,
-  onSelect,
-  onDone,
+  works: {tiles, totalCount = Infinity},
+  selection: {selectedIds, addWorks, startSelection},
+  closeLabel,
+  onClose,
 }: SelectionHeaderProps): ReactElement {
   const {formatMessage} = useIntl();
   const {showError} = useToasts();
   const [listWorkIds] = useListWorkIdsMutation();
-  useBackButton(onDone);
+  useBackButton(onClose);
 
+  const selectedCount = selectedIds?.size ?? 0;
+  // The count alone is not enough, because it includes works that `query` hides.
+  const areAllSelected =
+    selectedCount > 0 &&
+    selectedCount >= totalCount &&
+    tiles.every(({id}) => selectedIds?.has(id));
   return (
     <Header
       leading={
-        selectedCount > 0 && selectedCount === totalCount ? (
+        areAllSelected ? (
           <TextButton
             label={formatMessage(messages.selectNone)}
-            onPress={() => onSelect([])}
+            onPress={startSelection}
           />
         ) : (
           <TextButton
             label={formatMessage(messages.selectAll)}
             onPress={() =>
-              listWorkIds(query).unwrap().then(onSelect, showError)
+              listWorkIds(query).unwrap().then(addWorks, showError)
             }
           />
         )
       }
       title={formatMessage(messages.selectedCount, {count: selectedCount})}
       trailing={
-        <TextButton
-          label={formatMessage(commonMessages.done)}
-          align="right"
-          onPress={onDone}
-        />
+        <TextButton label={closeLabel} align="right" onPress={onClose} />
       }
     />
   );

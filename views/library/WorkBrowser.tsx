@@ -1,22 +1,21 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
-import {DEFAULT_WORK_QUERY} from '../../catalog/library/listWorks';
 import {PendingCapturesBanner} from '../../components/pending-captures/PendingCapturesBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {SyncLibraryBanner} from '../../components/sync/SyncLibraryBanner';
-import {spacing} from '../../helpers/theme';
-import {useDebouncedValue} from '../../helpers/useDebouncedValue';
+import {useLibraryWorks} from '../../components/works/useLibraryWorks';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {ADD_BUTTON_CLEARANCE_PT, AddButton} from './AddButton';
+import {EmptyCollection} from './EmptyCollection';
+import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryFilters} from './LibraryFilters';
 import {LibraryHeader} from './LibraryHeader';
 import {LibraryPlaceholder} from './LibraryPlaceholder';
 import {SelectionActions} from './SelectionActions';
 import {SelectionHeader} from './SelectionHeader';
-import {useLibraryWorks} from '../../components/works/useLibraryWorks';
+import {useLibraryQuery} from './useLibraryQuery';
 import {useSelection} from './useSelection';
 import {WorkGrid} from './WorkGrid';
 
@@ -32,25 +31,19 @@ export function WorkBrowser({
 }: WorkBrowserProps): ReactElement {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
-  const initialQuery = {...DEFAULT_WORK_QUERY, collectionId: fixedCollectionId};
-  const [enteredQuery, setEnteredQuery] = useState(initialQuery);
-  const query = {
-    ...enteredQuery,
-    search: useDebouncedValue(enteredQuery.search.trim()),
-  };
+  const libraryQuery = useLibraryQuery(fixedCollectionId);
+  const {query, enteredQuery, changeQuery, hasFilter, hasSearch} = libraryQuery;
   const works = useLibraryWorks(query);
-  const {selectedIds, toggleWork, selectWorks, endSelection} = useSelection();
+  const selection = useSelection();
+  const {selectedIds, toggleWork, startSelection, endSelection} = selection;
   const openWork = useCallback(
     (workId: string) => openScreen('WorkDetail', {workId}),
     [openScreen],
   );
 
   const isWholeLibrary = fixedCollectionId === null;
-  const hasFilter =
-    query.status !== null || query.collectionId !== fixedCollectionId;
-  const hasSearch = query.search !== '';
   const hasNoWorks = works.state === 'empty' && !hasFilter && !hasSearch;
-  const hasAddButton = isWholeLibrary && !hasNoWorks && !selectedIds;
+  const hasAddButton = !hasNoWorks && !selectedIds;
   const countText =
     works.totalCount === undefined || hasNoWorks
       ? undefined
@@ -64,17 +57,17 @@ export function WorkBrowser({
         selectedIds ? (
           <SelectionHeader
             query={query}
-            selectedCount={selectedIds.size}
-            totalCount={works.totalCount}
-            onSelect={selectWorks}
-            onDone={endSelection}
+            works={works}
+            selection={selection}
+            closeLabel={formatMessage(commonMessages.done)}
+            onClose={endSelection}
           />
         ) : (
           <LibraryHeader
             fixedCollectionId={fixedCollectionId}
             sort={query.sort}
             hasWorks={!hasNoWorks}
-            onStartSelection={() => selectWorks([])}
+            onStartSelection={startSelection}
           />
         )
       }
@@ -94,7 +87,7 @@ export function WorkBrowser({
         onLongPressWork={toggleWork}
         onEndReached={works.loadNextPage}
         header={
-          <View style={styles.listHeader}>
+          <>
             <ScreenTitle title={title} detail={countText} />
             {isWholeLibrary && <PendingCapturesBanner />}
             {isWholeLibrary && <SyncLibraryBanner />}
@@ -102,28 +95,22 @@ export function WorkBrowser({
               <LibraryFilters
                 query={enteredQuery}
                 hasCollectionFilter={isWholeLibrary}
-                onChange={changes =>
-                  setEnteredQuery(current => ({...current, ...changes}))
-                }
+                onChange={changeQuery}
               />
             )}
-          </View>
+          </>
         }
         placeholder={
-          <LibraryPlaceholder
-            works={works}
-            isWholeLibrary={isWholeLibrary}
-            hasFilter={hasFilter}
-            hasSearch={hasSearch}
-            onClear={() => setEnteredQuery({...initialQuery, sort: query.sort})}
-          />
+          <LibraryPlaceholder works={works} libraryQuery={libraryQuery}>
+            {isWholeLibrary ? (
+              <EmptyLibrary />
+            ) : (
+              <EmptyCollection collectionId={fixedCollectionId} />
+            )}
+          </LibraryPlaceholder>
         }
       />
-      {hasAddButton && <AddButton />}
+      {hasAddButton && <AddButton collectionId={fixedCollectionId} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  listHeader: {gap: spacing.md, paddingBottom: spacing.md},
-});

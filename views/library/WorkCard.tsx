@@ -19,6 +19,14 @@ interface WorkCardProps {
   onLongPress: (workId: string) => void;
 }
 
+/** A taller image gets narrower instead, so that one scroll painting does not fill its column. */
+const MAX_HEIGHT_IN_COLUMN_WIDTHS = 2;
+
+function getImageWidthPercent({thumbnail}: WorkTile): number {
+  const aspectRatio = thumbnail ? thumbnail.widthPx / thumbnail.heightPx : 1;
+  return 100 * Math.min(1, aspectRatio * MAX_HEIGHT_IN_COLUMN_WIDTHS);
+}
+
 export const WorkCard = memo(
   ({tile, isSelected, onPress, onLongPress}: WorkCardProps): ReactElement => {
     const {formatMessage} = useIntl();
@@ -39,7 +47,12 @@ export const WorkCard = memo(
         aria-checked={isSelected}
         onPress={() => onPress(tile.id)}
         onLongPress={() => onLongPress(tile.id)}>
-        <ArtworkImage image={tile.thumbnail} />
+        <View style={styles.imageArea}>
+          <ArtworkImage
+            image={tile.thumbnail}
+            style={{width: `${getImageWidthPercent(tile)}%`}}
+          />
+        </View>
         {isSelecting && (
           <View style={styles.mark}>
             <SelectionMark isSelected={isSelected} />
@@ -61,6 +74,8 @@ export const WorkCard = memo(
 );
 
 const styles = StyleSheet.create({
+  // The minimum height keeps the selection mark of a panorama off the title.
+  imageArea: {justifyContent: 'flex-end', minHeight: 40},
   mark: {position: 'absolute', top: spacing.sm, right: spacing.sm},
   title: {marginTop: spacing.sm, marginBottom: spacing.xs},
   facts: {

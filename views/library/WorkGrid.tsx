@@ -1,6 +1,6 @@
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
 import {useCallback, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {WorkTile} from '../../catalog/library/workTiles';
 import {useBottomPadding} from '../../components/Screen';
@@ -19,10 +19,20 @@ interface WorkGridProps {
   onEndReached: () => void;
 }
 
-const MIN_COLUMN_WIDTH_PT = 200;
+const TABLET_COLUMN_WIDTH_PT = 200;
+const MIN_COLUMN_WIDTH_PT = 110;
 const HALF_GUTTER_PT = spacing.sm;
 // By default the list follows its first visible work, which would scroll a newly added one out of view.
 const SCROLL_ANCHORING = {disabled: true};
+
+/** Columns widen with the system's text size, so that a title's words stay whole. */
+function getColumnCount(displayWidthPt: number): number {
+  const scaledWidthPt = displayWidthPt / PixelRatio.getFontScale();
+  if (scaledWidthPt < 2 * MIN_COLUMN_WIDTH_PT) {
+    return 1;
+  }
+  return Math.max(2, Math.floor(scaledWidthPt / TABLET_COLUMN_WIDTH_PT));
+}
 
 export function WorkGrid({
   tiles,
@@ -33,10 +43,7 @@ export function WorkGrid({
   onLongPressWork,
   onEndReached,
 }: WorkGridProps): ReactElement {
-  const columnCount = Math.max(
-    2,
-    Math.floor(useSafeAreaFrame().width / MIN_COLUMN_WIDTH_PT),
-  );
+  const columnCount = getColumnCount(useSafeAreaFrame().width);
   const paddingBottom = useBottomPadding() + ADD_BUTTON_CLEARANCE_PT;
 
   const renderTile = useCallback<ListRenderItem<WorkTile>>(
@@ -60,7 +67,9 @@ export function WorkGrid({
       data={tiles}
       keyExtractor={tile => tile.id}
       renderItem={renderTile}
-      ListHeaderComponent={<View style={styles.inset}>{header}</View>}
+      ListHeaderComponent={
+        <View style={[styles.inset, styles.header]}>{header}</View>
+      }
       ListEmptyComponent={<View style={styles.inset}>{placeholder}</View>}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
@@ -77,5 +86,6 @@ export function WorkGrid({
 
 const styles = StyleSheet.create({
   inset: {paddingHorizontal: HALF_GUTTER_PT},
+  header: {gap: spacing.md, paddingBottom: spacing.md},
   cell: {paddingBottom: spacing.xl},
 });

@@ -37,9 +37,17 @@ export const messages = {
   emptyCollectionDescription: {
     id: 'library.emptyCollectionDescription',
     defaultMessage:
-      'In the Library, tap Select, choose some works, and then tap Collection.',
+      'Choose works from your library. A work can be in several collections.',
   },
-  openLibrary: {id: 'library.openLibrary', defaultMessage: 'Go to the Library'},
+  addWorks: {id: 'library.addWorks', defaultMessage: 'Add works'},
+  addSelectedWorks: {
+    id: 'library.addSelectedWorks',
+    defaultMessage: 'Add to collection',
+  },
+  nothingToAddDescription: {
+    id: 'library.nothingToAddDescription',
+    defaultMessage: 'Capture or import a work in the Library first.',
+  },
   exportCollection: {
     id: 'library.exportCollection',
     defaultMessage: 'Export collection',

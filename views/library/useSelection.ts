@@ -1,17 +1,22 @@
 import {useCallback, useState} from 'react';
 
-interface Selection {
+export interface Selection {
   /** In order of selection. `null` while the user is not selecting. */
   selectedIds: ReadonlySet<string> | null;
   /** Also starts selecting. */
   toggleWork: (workId: string) => void;
-  selectWorks: (workIds: string[]) => void;
+  /** Keeps the works that an earlier search or filter selected. */
+  addWorks: (workIds: string[]) => void;
+  /** Starts with no work selected. */
+  startSelection: () => void;
   endSelection: () => void;
 }
 
-export function useSelection(): Selection {
+export function useSelection(
+  initialIds: ReadonlySet<string> | null = null,
+): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
-    null,
+    initialIds,
   );
 
   const toggleWork = useCallback((workId: string) => {
@@ -29,7 +34,11 @@ export function useSelection(): Selection {
   return {
     selectedIds,
     toggleWork,
-    selectWorks: workIds => setSelectedIds(new Set(workIds)),
+    addWorks: workIds =>
+      setSelectedIds(
+        currentIds => currentIds && new Set([...currentIds, ...workIds]),
+      ),
+    startSelection: () => setSelectedIds(new Set()),
     endSelection: () => setSelectedIds(null),
   };
 }

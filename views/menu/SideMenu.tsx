@@ -12,7 +12,7 @@ import {useScreenIdentity} from '../../navigation/ScreenContext';
 import {useBackButton} from '../../navigation/useBackButton';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
-import {useListCollectionsQuery} from '../../store/collections';
+import {useListCollectionNamesQuery} from '../../store/collections';
 import {useCountWorksQuery} from '../../store/works';
 import {MenuRow} from './MenuRow';
 import {messages} from './messages';
@@ -25,7 +25,7 @@ export function SideMenu(): ReactElement {
   // The menu mounts at launch, and counting reads the whole library.
   const skip = !useIsScreenVisible();
   const {data: workCount} = useCountWorksQuery({}, {skip});
-  const {data: collections} = useListCollectionsQuery(undefined, {skip});
+  const {data: collections} = useListCollectionNamesQuery(undefined, {skip});
   useBackButton(() => navigator.setMenuVisible(false));
 
   function openDestination(...route: RouteArguments): void {

@@ -6,7 +6,7 @@ import {formatByteCount} from '../../helpers/formatByteCount';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useGetStorageUsageQuery} from '../../store/storage';
-import {useListTrashQuery} from '../../store/trash';
+import {useCountTrashQuery} from '../../store/trash';
 import {messages} from './messages';
 
 export function LibrarySection(): ReactElement {
@@ -14,7 +14,7 @@ export function LibrarySection(): ReactElement {
   const {formatMessage} = intl;
   const {openScreen} = useNavigation();
   const {data: usage} = useGetStorageUsageQuery();
-  const count = useListTrashQuery().data?.length;
+  const {data: count} = useCountTrashQuery();
   return (
     <ListGroup title={formatMessage(messages.library)}>
       <ListRow
