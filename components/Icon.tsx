@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {ColorRole} from '../helpers/theme';
@@ -11,24 +11,22 @@ interface IconProps {
   color?: ColorRole;
 }
 
-export function Icon({
-  name,
-  size = 22,
-  color = 'text',
-}: IconProps): ReactElement {
-  const {colors} = useTheme();
-  return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={ICON_PATHS[name]}
-          fill="none"
-          stroke={colors[color]}
-          strokeWidth={1.6}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
-  );
-}
+export const Icon = memo(
+  ({name, size = 22, color = 'text'}: IconProps): ReactElement => {
+    const {colors} = useTheme();
+    return (
+      <View aria-hidden>
+        <Svg width={size} height={size} viewBox="0 0 24 24">
+          <Path
+            d={ICON_PATHS[name]}
+            fill="none"
+            stroke={colors[color]}
+            strokeWidth={1.6}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </View>
+    );
+  },
+);

@@ -1,5 +1,5 @@
-import {useField} from 'formik';
-import {useState, type ReactElement} from 'react';
+import {useField, type FieldHelperProps} from 'formik';
+import {memo, useState, type ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {radii, spacing} from '../../helpers/theme';
 import {createThemedStyles} from '../../helpers/useTheme';
@@ -15,52 +15,69 @@ export interface TextFieldProps extends Omit<BareTextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({
-  name,
-  label,
-  hint,
-  hidesErrorText,
-  style,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: TextFieldProps): ReactElement {
-  const styles = useThemedStyles();
-  const [{value}, {touched, error}, {setValue, setTouched}] =
-    useField<string>(name);
-  const [isFocused, setIsFocused] = useState(false);
-  const visibleError = touched ? error : undefined;
+interface TextBoxProps extends Omit<TextFieldProps, 'name'> {
+  error: string | undefined;
+  helpers: FieldHelperProps<string>;
+}
+
+export function TextField({name, ...boxProps}: TextFieldProps): ReactElement {
+  const [{value}, {touched, error}, helpers] = useField<string>(name);
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      error={hidesErrorText ? undefined : visibleError}
-      style={style}>
-      <BareTextInput
-        aria-label={label}
-        accessibilityHint={visibleError ?? hint}
-        value={value}
-        onChangeText={text => setValue(text)}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          setTouched(true);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multilineInput,
-          isFocused && styles.focusedInput,
-          visibleError !== undefined && styles.invalidInput,
-        ]}
-        {...inputProps}
-      />
-    </FieldFrame>
+    <TextBox
+      value={value}
+      error={touched ? error : undefined}
+      helpers={helpers}
+      {...boxProps}
+    />
   );
 }
+
+// Formik renders every field for each keystroke in any of them, which `memo` stops here.
+const TextBox = memo(
+  ({
+    label,
+    hint,
+    hidesErrorText,
+    error,
+    helpers: {setValue, setTouched},
+    style,
+    onFocus,
+    onBlur,
+    ...inputProps
+  }: TextBoxProps): ReactElement => {
+    const styles = useThemedStyles();
+    const [isFocused, setIsFocused] = useState(false);
+    return (
+      <FieldFrame
+        label={label}
+        hint={hint}
+        error={hidesErrorText ? undefined : error}
+        style={style}>
+        <BareTextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          onChangeText={text => setValue(text)}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            setTouched(true);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            isFocused && styles.focusedInput,
+            error !== undefined && styles.invalidInput,
+          ]}
+          {...inputProps}
+        />
+      </FieldFrame>
+    );
+  },
+);
 
 const useThemedStyles = createThemedStyles(({colors}) => ({
   input: {

@@ -1,5 +1,5 @@
 import {useField} from 'formik';
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {
   filterSuggestions,
   type SuggestionField,
@@ -14,11 +14,10 @@ export function FieldSuggestions({
   name: Exclude<SuggestionField, 'tags'>;
 }): ReactElement {
   const [{value}, , {setValue}] = useField<string>(name);
-  const {data: suggestions = []} = useListSuggestionsQuery(name);
-  return (
-    <SuggestionChips
-      suggestions={filterSuggestions(suggestions, value)}
-      onChoose={setValue}
-    />
+  const {data: suggestions} = useListSuggestionsQuery(name);
+  const matches = useMemo(
+    () => filterSuggestions(suggestions ?? [], value),
+    [suggestions, value],
   );
+  return <SuggestionChips suggestions={matches} onChoose={setValue} />;
 }

@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {filterSuggestions} from '../../catalog/works/suggestions';
@@ -25,9 +25,17 @@ export function TagsField(): ReactElement {
   const {tags, tagText} = values;
   const [isFocused, setIsFocused] = useState(false);
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
-  const {data: earlierTags = []} = useListSuggestionsQuery('tags', {
+  const {data: earlierTags} = useListSuggestionsQuery('tags', {
     skip: !hasBeenFocused,
   });
+  const suggestions = useMemo(
+    () =>
+      filterSuggestions(
+        (earlierTags ?? []).filter(tag => !tags.includes(tag)),
+        tagText,
+      ),
+    [earlierTags, tags, tagText],
+  );
 
   function setTags(nextTags: string[], nextTagText: string): void {
     setFieldTouched('tags', true, false);
@@ -89,13 +97,7 @@ export function TagsField(): ReactElement {
           </View>
         </FieldFrame>
       </FieldRow>
-      <SuggestionChips
-        suggestions={filterSuggestions(
-          earlierTags.filter(tag => !tags.includes(tag)),
-          tagText,
-        )}
-        onChoose={addTag}
-      />
+      <SuggestionChips suggestions={suggestions} onChoose={addTag} />
     </>
   );
 }
