@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {ADDITIONAL_PHOTO_KINDS} from '../../catalog/types';
 import type {WorkDetails} from '../../catalog/works/workDetails';
 import {useAddPhoto} from '../../components/add-photo/useAddPhoto';
-import {useDialogs} from '../../components/sheets/useDialogs';
-import {photoKindMessages} from '../../components/stages/messages';
+import {useShowSheet} from '../../components/sheets/SheetHost';
 import {Text} from '../../components/Text';
-import {messages, photoKindDescriptions} from './messages';
+import {AddPhotoDialog, type PhotoChoice} from './AddPhotoDialog';
+import {messages} from './messages';
 import {PhotoSection} from './PhotoSection';
 import {PhotoStrip} from './PhotoStrip';
 
@@ -16,21 +15,16 @@ export function AdditionalPhotos({
   details: WorkDetails;
 }): ReactElement {
   const {formatMessage} = useIntl();
-  const {chooseOption} = useDialogs();
-  const {chooseSource} = useAddPhoto();
+  const showSheet = useShowSheet();
+  const photoSources = useAddPhoto();
 
   async function addPhoto(): Promise<void> {
-    const chosenKind = await chooseOption({
-      title: formatMessage(messages.photoKindTitle),
-      options: ADDITIONAL_PHOTO_KINDS.map(kind => ({
-        value: kind,
-        label: formatMessage(photoKindMessages[kind]),
-        description: formatMessage(photoKindDescriptions[kind]),
-      })),
-    });
-    if (chosenKind) {
-      await chooseSource(formatMessage(messages.addPhoto), {
-        kind: chosenKind,
+    const choice = await showSheet<PhotoChoice>(closeSheet => (
+      <AddPhotoDialog onClose={closeSheet} />
+    ));
+    if (choice) {
+      await photoSources[choice.source]({
+        kind: choice.kind,
         workId: details.work.id,
       });
     }

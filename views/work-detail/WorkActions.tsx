@@ -42,5 +42,5 @@ export function WorkActions({
       onPress: () => openScreen('Documents', {workIds: [work.id]}),
     },
   ];
-  return <ActionBar actions={actions} />;
+  return <ActionBar extendsIntoPadding actions={actions} />;
 }
