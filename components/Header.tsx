@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../helpers/theme';
+import {MAX_BAR_FONT_SCALE, spacing} from '../helpers/theme';
 import {NavigationButton} from './NavigationButton';
 import {MaxFontScaleContext, Text} from './Text';
 
@@ -11,16 +11,13 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-/** Like the platforms' own bars, the header stays on one line at any text size. */
-const MAX_FONT_SCALE = 1.3;
-
 export function Header({
   leading = <NavigationButton />,
   title,
   trailing,
 }: HeaderProps): ReactElement {
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <View style={styles.header}>
         <View style={styles.side}>{leading}</View>
         {title !== undefined && (
@@ -28,7 +25,7 @@ export function Header({
             role="heading"
             variant="headline"
             align="center"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}>
             {title}
           </Text>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
+import {hasLargeText} from '../helpers/hasLargeText';
 import {radii, spacing} from '../helpers/theme';
 import {createThemedStyles} from '../helpers/useTheme';
 import {commonMessages} from '../i18n/commonMessages';
@@ -27,7 +28,9 @@ export function SearchField({
       <BareTextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={
+          hasLargeText() ? formatMessage(commonMessages.search) : placeholder
+        }
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -41,6 +41,7 @@ export const commonMessages = {
   rename: {id: 'common.rename', defaultMessage: 'Rename'},
   retry: {id: 'common.retry', defaultMessage: 'Try again'},
   save: {id: 'common.save', defaultMessage: 'Save'},
+  search: {id: 'common.search', defaultMessage: 'Search'},
   undo: {id: 'common.undo', defaultMessage: 'Undo'},
   workCount: {
     id: 'common.workCount',

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {hasLargeText} from '../../helpers/hasLargeText';
 import {spacing} from '../../helpers/theme';
 import {Text} from '../Text';
 import {FramesIllustration} from './FramesIllustration';
@@ -19,7 +20,11 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
-      <FramesIllustration />
+      {!hasLargeText() && (
+        <View style={styles.illustration}>
+          <FramesIllustration />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -40,11 +45,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.xxl,
   },
+  illustration: {marginBottom: spacing.xxl + spacing.sm},
   texts: {
     gap: spacing.sm,
     width: '100%',
     maxWidth: 300,
-    marginTop: spacing.xxl + spacing.sm,
     marginBottom: spacing.xl,
   },
   buttons: {gap: spacing.md, width: '100%', maxWidth: 250},

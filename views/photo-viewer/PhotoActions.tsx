@@ -63,6 +63,7 @@ export function PhotoActions({
   const hasOtherStages = photo.kind === 'stage' && stages.length > 1;
   return (
     <ActionBar
+      extendsIntoPadding
       actions={
         hasOtherStages ? [...photoActions, ...timelineActions] : photoActions
       }

@@ -5,7 +5,9 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {formatDay, getStageName} from '../../components/stages/describeStage';
 import {EmptyState} from '../../components/states/EmptyState';
+import {MaxFontScaleContext} from '../../components/Text';
 import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
+import {MAX_BAR_FONT_SCALE} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import type {RouteParams} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -89,7 +91,7 @@ export function PhotoViewer({
         />
       }
       footer={
-        <>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
           <PhotoCaption
             name={name}
             date={formatDay(intl, photo.capturedAt)}
@@ -98,7 +100,7 @@ export function PhotoViewer({
             onIndexChange={showPhoto}
           />
           <PhotoActions details={details} photo={photo} name={name} />
-        </>
+        </MaxFontScaleContext>
       }>
       <View onLayout={handlePagerLayout} style={styles.pager} testID="pager">
         {pagerSize && (

@@ -6,7 +6,8 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {Wordmark} from '../../components/Wordmark';
-import {spacing} from '../../helpers/theme';
+import {hasLargeText} from '../../helpers/hasLargeText';
+import {MAX_BAR_FONT_SCALE, spacing} from '../../helpers/theme';
 import {useScreenIdentity} from '../../navigation/ScreenContext';
 import {useStoreDispatch} from '../../store/hooks';
 import {updateSettings} from '../../store/settings';
@@ -29,12 +30,16 @@ export function Welcome(): ReactElement {
       footer={
         <>
           <Button label={formatMessage(messages.start)} onPress={openLibrary} />
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {formatMessage(messages.privacy)}
           </Text>
         </>
       }>
-      <WelcomeIllustration />
+      {!hasLargeText() && <WelcomeIllustration />}
       <View style={styles.texts}>
         <Text role="heading" variant="display">
           {formatMessage(messages.title)}
@@ -43,6 +48,8 @@ export function Welcome(): ReactElement {
           {formatMessage(messages.description)}
         </Text>
       </View>
+      {/* With large text, the illustration would push the headline out of view. */}
+      {hasLargeText() && <WelcomeIllustration />}
     </Screen>
   );
 }
