@@ -22,6 +22,7 @@ import {previewFallbackFonts, previewFontFiles} from './documents/previewFonts';
 import {ScannerControls} from './documents/ScannerControls';
 import {ScannerSimulator} from './documents/ScannerSimulator';
 import type {PreviewNavigator} from './navigator/PreviewNavigator';
+import {previewOptions} from './previewOptions';
 import {DateInput} from './services/DateInput';
 import {createDownloadShareSheet, downloadText} from './services/downloads';
 import {FileInputPhotoPicker} from './services/FileInputPhotoPicker';
@@ -41,7 +42,9 @@ export async function createPreviewServices(
 ): Promise<{services: Services; controls: ReactElement}> {
   const billing = new FakeBilling(systemClock, localSettingsStorage);
   const cameraSimulator = startCameraSimulator(systemClock);
-  const databaseReads = new ObservableValue<ReadBehavior>('normal');
+  const databaseReads = new ObservableValue<ReadBehavior>(
+    previewOptions.isDatabaseFailing ? 'failing' : 'normal',
+  );
   const files = await openIndexedDbFileStorage();
   const lastPdfUri = new ObservableValue('');
   const networkStatus = new FakeNetworkStatus();

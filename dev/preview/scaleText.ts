@@ -17,7 +17,8 @@ export function scaleText(textScale: number): void {
     return;
   }
   PixelRatio.getFontScale = () => textScale;
-  for (const component of [Text, TextInput] as unknown as WebTextComponent[]) {
+  const components: object[] = [Text, TextInput];
+  for (const component of components as WebTextComponent[]) {
     const renderUnscaled = component.render;
     component.render = (props, ref) => {
       const scale = Math.min(

@@ -32,6 +32,27 @@ export class ScreenshotSession extends PreviewDriver {
     await this.waitForText('Harbor at Dusk');
   }
 
+  async openWithFailingDatabase(): Promise<void> {
+    await this.page.goto(`${this.previewUrl}&database=failing`);
+    await this.getControl('Try again').waitFor();
+  }
+
+  /** Saves the `loading` and `error` states of the screen that `openScreen` opens, and then loads it. */
+  async saveLoadStates(
+    screenName: string,
+    openScreen: () => Promise<void>,
+  ): Promise<void> {
+    const databaseReads = this.controls.getByLabel('Database reads');
+    await databaseReads.selectOption('stalled');
+    await openScreen();
+    await this.saveScreenshot(screenName, 'loading');
+    await databaseReads.selectOption('failing');
+    await this.getControl('Try again').waitFor();
+    await this.saveScreenshot(screenName, 'error');
+    await databaseReads.selectOption('normal');
+    await this.pressControl('Try again');
+  }
+
   /** Writes `<screenName>-<stateName>-light.png` and its dark counterpart. */
   async saveScreenshot(screenName: string, stateName: string): Promise<void> {
     const name = `${screenName}-${stateName}`;

@@ -12,8 +12,17 @@ export async function showFirstLaunch(
   await session.pressControl('Restore my library');
   await session.saveScreenshot('library', 'restore-sources');
   await session.pressBackButton();
-  await session.openSection('Collections');
+  await session.saveLoadStates('collections', () =>
+    session.openSection('Collections'),
+  );
   await session.saveScreenshot('collections', 'empty');
+}
+
+export async function showStartupFailure(
+  session: ScreenshotSession,
+): Promise<void> {
+  await session.openWithFailingDatabase();
+  await session.saveScreenshot('startup-failure', 'database');
 }
 
 export async function showLibrary(session: ScreenshotSession): Promise<void> {
@@ -25,7 +34,12 @@ export async function showLibrary(session: ScreenshotSession): Promise<void> {
   await session.pressControl('All collections');
   await session.saveScreenshot('library', 'collection-filter');
   await session.pressBackButton();
-  await session.fillField('Search title, medium, tag', 'sculpture');
+  await session.pressControl('Status');
+  await session.saveScreenshot('library', 'status-filter');
+  await session.pressBackButton();
+  await session.saveLoadStates('library', () =>
+    session.fillField('Search title, medium, tag', 'sculpture'),
+  );
   await session.waitForText('No matches');
   await session.saveScreenshot('library', 'no-matches');
   await session.pressControl('Clear search');
@@ -33,6 +47,9 @@ export async function showLibrary(session: ScreenshotSession): Promise<void> {
   await session.pressControl(/^Harbor at Dusk/);
   await session.pressControl(/^Red Field/);
   await session.saveScreenshot('library', 'selecting');
+  await session.pressControl('Collection');
+  await session.saveScreenshot('library', 'add-to-collection');
+  await session.pressBackButton();
   await session.pressControl('Delete');
   await session.saveScreenshot('library', 'confirm-delete');
   await session.pressControl('Delete');
@@ -54,4 +71,29 @@ export async function showCollections(
   await session.pressControl('Cancel');
   await session.pressControl(/^Botanicals/);
   await session.saveScreenshot('collection', 'content');
+}
+
+export async function showNewCollection(
+  session: ScreenshotSession,
+): Promise<void> {
+  const longestName = 'Drawings from the last summer at the lake house '
+    .repeat(2)
+    .slice(0, 80);
+  await session.openSampleLibrary();
+  await session.openSection('Collections');
+  await session.pressControl('New collection');
+  await session.fillField('Name', longestName);
+  await session.pressControl('Create');
+  await session.pressControl(/^Drawings/);
+  await session.saveScreenshot('collection', 'empty');
+  await session.pressControl('Add works');
+  await session.pressControl(/^Red Field/);
+  await session.saveScreenshot('add-to-collection', 'content');
+  await session.pressControl('Add to collection');
+  await session.pressControl('Back');
+  await session.saveScreenshot('collections', 'longest-name');
+  await session.pressControl(/^Actions for Drawings/);
+  await session.saveScreenshot('collections', 'menu');
+  await session.pressControl('Delete');
+  await session.saveScreenshot('collections', 'confirm-delete');
 }

@@ -8,10 +8,13 @@ export async function showSettings(session: ScreenshotSession): Promise<void> {
   }
   await session.pressControl('Delete');
   await session.pressControl('Delete');
-  await session.screen.getByText('Undo').waitFor();
-  await session.screen.getByText('Undo').waitFor({state: 'hidden'});
+  await session.getControl('Undo').waitFor();
+  await session.getControl('Undo').waitFor({state: 'hidden'});
   await session.openSection('Settings');
   await session.saveScreenshot('settings', 'content');
+  await session.pressControl(/^Artist/);
+  await session.saveScreenshot('settings', 'default-artist');
+  await session.pressControl('Cancel');
   await session.pressControl(/^About/);
   await session.saveScreenshot('about', 'content');
   await session.pressControl('Privacy policy');
@@ -19,9 +22,12 @@ export async function showSettings(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Back');
   await session.pressControl('Open-source licenses');
   await session.saveScreenshot('licenses', 'content');
+  await session.pressControl(/pdf-lib/);
+  await session.saveScreenshot('licenses', 'notice');
+  await session.pressBackButton();
   await session.pressControl('Back');
   await session.pressControl('Back');
-  await session.pressControl(/^Trash/);
+  await session.saveLoadStates('trash', () => session.pressControl(/^Trash/));
   await session.pressControl('Restore Blue Fern');
   await session.saveScreenshot('trash', 'content');
   await session.pressControl('Empty');

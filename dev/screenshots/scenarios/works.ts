@@ -27,7 +27,11 @@ async function scrollToText(
 export async function showWorkDetail(
   session: ScreenshotSession,
 ): Promise<void> {
-  await openSampleWork(session);
+  await session.openSampleLibrary();
+  await session.saveLoadStates('work-detail', () =>
+    session.pressControl(/^Harbor at Dusk/),
+  );
+  await session.waitForText('Stages');
   await session.saveScreenshot('work-detail', 'content');
   await scrollToText(session, 'Additional photos');
   await session.saveScreenshot('work-detail', 'facts');
@@ -42,7 +46,7 @@ export async function showWorkDetail(
 
 export async function showWorkForm(session: ScreenshotSession): Promise<void> {
   await openSampleWork(session);
-  await session.pressControl('Edit');
+  await session.saveLoadStates('work-form', () => session.pressControl('Edit'));
   await session.saveScreenshot('work-form', 'content');
   await session.fillField('Medium', 'oil');
   await session.saveScreenshot('work-form', 'suggestions');
@@ -105,7 +109,6 @@ export async function showNewWork(session: ScreenshotSession): Promise<void> {
   await session.waitForText('Stages');
   await session.saveScreenshot('work-detail', 'untitled');
   await session.pressControl('Add photo');
-  await session.pressControl('Back');
   await session.pickFiles('Import', [PICTURE_PATHS[1]]);
   await session.pressControl('Save');
   await session.getControl(/^Back,/).scrollIntoViewIfNeeded();
@@ -173,4 +176,31 @@ export async function showStages(session: ScreenshotSession): Promise<void> {
   await session.saveScreenshot('photo-viewer', 'main-image');
   await session.pressControl('Close');
   await session.saveScreenshot('work-detail', 'chosen-stage');
+}
+
+export async function showExtremeProportions(
+  session: ScreenshotSession,
+): Promise<void> {
+  await session.openSampleLibrary();
+  for (const {title, height, width, stateName} of [
+    {title: /^Red Field/, height: '200', width: '20', stateName: 'tall-image'},
+    {
+      title: /^Three Hills/,
+      height: '20',
+      width: '300',
+      stateName: 'wide-image',
+    },
+  ]) {
+    await session.pressControl(title);
+    await session.pressControl('Edit');
+    await session.fillField('Height', height);
+    await session.fillField('Width', width);
+    await session.pressControl('Save');
+    await session.pressControl(/^Apply the dimensions/);
+    await session.waitForText('Stages');
+    await session.saveScreenshot('work-detail', stateName);
+    await session.pressControl('Back');
+  }
+  await session.pressControl('Select');
+  await session.saveScreenshot('library', 'extreme-proportions');
 }
