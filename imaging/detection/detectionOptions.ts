@@ -4,6 +4,8 @@ export interface DetectionOptions {
   workingPixelCount: number;
   /** A working pixel is the mean of at most this number, squared, of source pixels. */
   maxSamplesPerAxis: number;
+  /** The faintest edge in 8-bit levels. White paper on a white table has about 2. */
+  minEdgeMagnitude: number;
   maxLineCount: number;
   /** The search for quads starts from this many corners and sides. */
   seedCornerCount: number;
@@ -17,6 +19,7 @@ export interface DetectionOptions {
 export const STILL_DETECTION_OPTIONS: DetectionOptions = {
   workingPixelCount: 224 * 168,
   maxSamplesPerAxis: 4,
+  minEdgeMagnitude: 1.5,
   maxLineCount: 64,
   seedCornerCount: 400,
   seedSideCount: 120,
@@ -27,6 +30,7 @@ export const STILL_DETECTION_OPTIONS: DetectionOptions = {
 export const LIVE_DETECTION_OPTIONS: DetectionOptions = {
   workingPixelCount: 160 * 120,
   maxSamplesPerAxis: 2,
+  minEdgeMagnitude: 4,
   maxLineCount: 32,
   seedCornerCount: 120,
   seedSideCount: 30,

@@ -22,11 +22,9 @@ interface Gradients extends Size {
   magnitudes: Float32Array;
 }
 
-/** Low enough for white paper on a white table. */
-const MIN_MAGNITUDE_LEVELS = 1.5;
 /** The magnitude at which an edge beside a smooth region casts half a vote. */
 const HALF_VOTE_LEVELS = 8;
-/** An edge exceeds MIN_MAGNITUDE_LEVELS by this multiple of the texture beside it. */
+/** An edge exceeds the minimum magnitude by this multiple of the texture beside it. */
 const MIN_TEXTURE_RATIO = 0.5;
 const NEAR_TEXTURE_OFFSET_PX = 3;
 const FAR_TEXTURE_OFFSET_PX = 5;
@@ -37,13 +35,13 @@ const OCTANT_SCALE = 1.3;
 const CENTER_BIAS = 4;
 
 /** The gradient of the plane where it is steepest: Sobel on luma, and central differences on the smoother chroma. */
-function computeGradients(image: ColorPlanes): Gradients {
+function computeGradients(image: ColorPlanes, minMagnitude: number): Gradients {
   'worklet';
   const {width, height, luma, blueChroma, redChroma} = image;
   const gradientX = new Float32Array(width * height);
   const gradientY = new Float32Array(width * height);
   const magnitudes = new Float32Array(width * height);
-  const minEnergy = MIN_MAGNITUDE_LEVELS * MIN_MAGNITUDE_LEVELS;
+  const minEnergy = minMagnitude * minMagnitude;
   for (let row = 1; row < height - 1; row++) {
     const rowEnd = (row + 1) * width - 1;
     for (let index = row * width + 1; index < rowEnd; index++) {
@@ -144,10 +142,10 @@ function createEdgePoint(
 }
 
 /** Finds the pixels where the gradient magnitude is a local maximum across the edge. */
-export function findEdges(image: ColorPlanes): EdgeMap {
+export function findEdges(image: ColorPlanes, minMagnitude: number): EdgeMap {
   'worklet';
   const {width, height} = image;
-  const gradients = computeGradients(image);
+  const gradients = computeGradients(image, minMagnitude);
   const {gradientX, gradientY, magnitudes} = gradients;
   const points: EdgePoint[] = [];
   const pointsByPixel = new Array<EdgePoint | undefined>(width * height).fill(
@@ -170,7 +168,7 @@ export function findEdges(image: ColorPlanes): EdgeMap {
       continue;
     }
     const texture = measureTexture(magnitudes, index, normalStride);
-    if (magnitude >= MIN_MAGNITUDE_LEVELS + MIN_TEXTURE_RATIO * texture) {
+    if (magnitude >= minMagnitude + MIN_TEXTURE_RATIO * texture) {
       const point = createEdgePoint(gradients, index, normalStride, texture);
       pointsByPixel[index] = point;
       points.push(point);
