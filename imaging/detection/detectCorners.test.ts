@@ -20,6 +20,7 @@ import {
   LOW_CONFIDENCE_THRESHOLD,
 } from './detectCorners';
 import {LIVE_DETECTION_OPTIONS} from './detectionOptions';
+import {normalizeQuad} from './pixelCoordinates';
 
 const SIZE = {width: 320, height: 240};
 const SEEDS = [1, 2, 3, 4, 5];
@@ -72,6 +73,23 @@ describe('detectCorners', () => {
   it('finds the work with the live options', () => {
     expect(countPasses(generateScenes('wood'), LIVE_DETECTION_OPTIONS)).toBe(
       SEEDS.length,
+    );
+  });
+
+  it('finds a side where pale stripes of the work meet the wall', () => {
+    const stripes = Array.from({length: 12}, (_, index) => {
+      const x = 100 + 10 * index;
+      return {corners: createRectangle(x, 60, x + 6, 100), color: PAPER};
+    });
+
+    const {corners} = detectCorners(
+      drawShapes(SIZE, WALL, [PAINTING, ...stripes]),
+      LIVE_DETECTION_OPTIONS,
+    );
+
+    const expected = normalizeQuad(PAINTING.corners, SIZE);
+    expect(getCornerError(corners, expected, SIZE)).toBeLessThan(
+      MAX_CORNER_ERROR,
     );
   });
 

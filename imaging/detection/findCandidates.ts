@@ -35,7 +35,6 @@ interface CornerGraph {
 const MIN_OPPOSITE_COSINE = 0.7;
 /** Fraction of the image scale. */
 const MIN_SIDE_FRACTION = 0.1;
-const MIN_SIDE_SUPPORT = 0.3;
 
 const CORNER_GAP_WEIGHT = 2.5;
 const OVERSHOOT_WEIGHT = 2.5;
@@ -82,10 +81,10 @@ function createSide(
     previous.normalX * next.normalX +
     previous.normalY * next.normalY
   );
-  const support = getRangeMean(trace.supportSums, startSample, endSample);
-  if (oppositeCosine < MIN_OPPOSITE_COSINE || support < MIN_SIDE_SUPPORT) {
+  if (oppositeCosine < MIN_OPPOSITE_COSINE) {
     return null;
   }
+  const support = getRangeMean(trace.supportSums, startSample, endSample);
   const contrast = getRangeMean(trace.contrastSums, startSample, endSample);
   const background = getRangeMean(trace.backgroundSums, startSample, endSample);
   const cost =
