@@ -1,3 +1,4 @@
+import {cleanUpCatalog} from '../../catalog/maintenance';
 import {getData, selectRecords} from '../../catalog/records/readRecords';
 import {InvalidFieldsError} from '../../catalog/validation';
 import {editWorks} from '../../catalog/works/editWorks';
@@ -121,6 +122,17 @@ it.each(['labels', 'certificate'])(
 
     expect(await listDocuments(catalog)).toEqual([]);
     expect(await catalog.files.hasFile(path)).toBe(false);
+  },
+);
+
+it.each(['labels', 'certificate'])(
+  'keeps the file of %s in the launch cleanup',
+  async kind => {
+    const {path} = await addDocument(kind);
+
+    await cleanUpCatalog(catalog);
+
+    expect(await catalog.files.hasFile(path)).toBe(true);
   },
 );
 
