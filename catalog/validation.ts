@@ -1,4 +1,11 @@
-import {string, ValidationError, type Schema, type StringSchema} from 'yup';
+import {
+  number,
+  string,
+  ValidationError,
+  type NumberSchema,
+  type Schema,
+  type StringSchema,
+} from 'yup';
 import {CatalogError} from './errors';
 import {removeUnstorableCharacters} from './normalizeText';
 
@@ -33,6 +40,19 @@ export function createTextSchema(max: number): StringSchema<string> {
     )
     .trim()
     .max(max, {code: 'tooLong', max} satisfies FieldError);
+}
+
+/** Accepts a number, or text that `parseText` reads as one. */
+export function createTypedNumberSchema(
+  parseText: (text: string) => number | null,
+): NumberSchema<number | null> {
+  return number()
+    .transform((value, input) =>
+      typeof input === 'string' ? parseText(input) : value,
+    )
+    .typeError({code: 'notANumber'} satisfies FieldError)
+    .nullable()
+    .defined();
 }
 
 /** Returns an empty object if `values` are valid. */

@@ -1,6 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
-import {readTemporaryFile} from '../catalog/captures/storePhoto';
 import type {Catalog} from '../catalog/Catalog';
+import {consumePhotoFile} from '../catalog/files/consumePhotoFile';
 import {writeExportFiles} from '../exporting/exportFiles';
 import {sanitizeFileName} from '../exporting/fileNames';
 import {detectFormat} from '../imaging/files/detectFormat';
@@ -98,7 +98,7 @@ export async function exportSnapshot(
   catalog: Catalog,
   {baseName, uri}: SnapshotExport,
 ): Promise<string[]> {
-  const bytes = await readTemporaryFile(catalog, uri);
+  const bytes = await consumePhotoFile(catalog, uri);
   const extension = detectFormat(bytes) === 'png' ? 'png' : 'jpg';
   const fileName = `${sanitizeFileName(baseName)}.${extension}`;
   return writeExportFiles(

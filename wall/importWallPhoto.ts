@@ -1,9 +1,9 @@
-import {readTemporaryFile} from '../catalog/captures/storePhoto';
 import type {Catalog} from '../catalog/Catalog';
+import {consumePhotoFile} from '../catalog/files/consumePhotoFile';
+import {writeTemporaryFile} from '../catalog/files/writeTemporaryFile';
 import {readPhotoInfo} from '../imaging/files/readPhotoInfo';
 import {removeLocation} from '../imaging/files/removeLocation';
 import type {PhotoInfo} from '../imaging/ImageProcessor';
-import {writeTemporaryFile} from './writeTemporaryFile';
 
 export interface WallPhoto extends PhotoInfo {
   path: string;
@@ -14,7 +14,7 @@ export async function importWallPhoto(
   catalog: Catalog,
   uri: string,
 ): Promise<WallPhoto> {
-  const bytes = await readTemporaryFile(catalog, uri);
+  const bytes = await consumePhotoFile(catalog, uri);
   const photo = readPhotoInfo(bytes);
   return {
     ...photo,

@@ -1,4 +1,5 @@
 import type {Catalog} from '../catalog/Catalog';
+import {writeTemporaryFile} from '../catalog/files/writeTemporaryFile';
 import {ensureRenderedFiles} from '../catalog/images/ensureFiles';
 import type {ImageVersion, Work} from '../catalog/types';
 import {findWorkDetails} from '../catalog/works/workDetails';
@@ -6,7 +7,6 @@ import {MissingImageError} from '../exporting/errors';
 import {getExportSize} from '../exporting/renderWork';
 import {NEUTRAL_CORRECTION} from '../imaging/types';
 import {getTrueSize, type TrueSize} from './trueSize';
-import {writeTemporaryFile} from './writeTemporaryFile';
 
 export interface WallArtwork extends TrueSize {
   work: Work;

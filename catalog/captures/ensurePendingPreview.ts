@@ -3,6 +3,7 @@ import {fitLongEdge} from '../../imaging/geometry/fitSize';
 import type {Correction} from '../../imaging/types';
 import {TaskCancelledError} from '../../services/task';
 import type {Catalog} from '../Catalog';
+import {writeTemporaryFile} from '../files/writeTemporaryFile';
 import {getCorrectedSize} from '../images/correctedSize';
 import {getAdjustments} from '../images/corrections';
 import {getCorrectionSource} from '../images/recorrect';
@@ -52,8 +53,7 @@ export async function ensurePendingPreview(
         },
       ],
     );
-    await files.writeBytes(`${path}.partial`, bytes);
-    await files.moveFile(`${path}.partial`, path);
+    await files.moveFile(await writeTemporaryFile(catalog, bytes), path);
     return path;
   });
 }

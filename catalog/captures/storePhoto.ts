@@ -1,8 +1,7 @@
-import {CorruptImageError, OversizedImageError} from '../../imaging/errors';
+import {CorruptImageError} from '../../imaging/errors';
 import {readPhotoInfo} from '../../imaging/files/readPhotoInfo';
 import {removeLocation} from '../../imaging/files/removeLocation';
 import {mapFrameQuadToStill} from '../../imaging/frames/frameMapping';
-import {MAX_PHOTO_SIZE_BYTES} from '../../imaging/limits';
 import {
   FULL_FRAME,
   NEUTRAL_ADJUSTMENTS,
@@ -14,8 +13,8 @@ import {
 import type {PickedPhoto} from '../../services/PhotoPicker';
 import type {Catalog} from '../Catalog';
 import {runTransaction} from '../database/runTransaction';
-import {commitFiles, runInTemporaryDirectory} from '../files/commitFiles';
-import {detectFullStorage} from '../files/detectFullStorage';
+import {commitFiles} from '../files/commitFiles';
+import {consumePhotoFile} from '../files/consumePhotoFile';
 import {getRawPath} from '../files/paths';
 import {
   discardPendingCaptures,
@@ -34,23 +33,6 @@ export interface NewPhoto
   viewfinderOutline?: {corners: Quad; frameSize: Size} | null;
 }
 
-/** Consumes the picker's or camera's file, which may hold a location. */
-export function readTemporaryFile(
-  catalog: Catalog,
-  uri: string,
-): Promise<Uint8Array> {
-  const {files} = catalog;
-  return runInTemporaryDirectory(catalog, async directory => {
-    const path = `${directory}/photo`;
-    await detectFullStorage(files, 0, () => files.importFile(uri, path));
-    const sizeBytes = await files.getSizeBytes(path);
-    if (sizeBytes > MAX_PHOTO_SIZE_BYTES) {
-      throw new OversizedImageError('sizeBytes', sizeBytes);
-    }
-    return files.readBytes(path);
-  });
-}
-
 async function createPendingCapture(
   catalog: Catalog,
   newPhoto: NewPhoto,
@@ -61,7 +43,7 @@ async function createPendingCapture(
     rotationDegrees = 0,
     viewfinderOutline: outline,
   } = newPhoto;
-  const bytes = await readTemporaryFile(catalog, uri);
+  const bytes = await consumePhotoFile(catalog, uri);
   const photo = readPhotoInfo(bytes);
   const corners = outline
     ? mapFrameQuadToStill(outline.corners, outline.frameSize, photo)

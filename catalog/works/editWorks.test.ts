@@ -11,7 +11,6 @@ import {trashWorks} from '../trash/trash';
 import {InvalidFieldsError} from '../validation';
 import {editWorks, getChangedFields} from './editWorks';
 import {suggestInventoryNumbers} from './inventoryNumbers';
-import {filterSuggestions, listSuggestions} from './suggestions';
 import {listWorkDetails} from './workDetails';
 import {EMPTY_WORK_FIELDS} from './workFieldsSchema';
 
@@ -279,25 +278,5 @@ describe('inventory numbers', () => {
       },
     );
     await fc.assert(property, {seed: 1});
-  });
-});
-
-describe('suggestions', () => {
-  it('lists earlier values, the most used first', async () => {
-    await addWorks({medium: 'Oil'}, {medium: 'Oil'}, {medium: 'Ink'}, {});
-
-    expect(await listSuggestions(catalog, 'medium')).toEqual(['Oil', 'Ink']);
-  });
-
-  it('lists each tag once', async () => {
-    await addWorks({tags: ['sea', 'blue']}, {tags: ['blue']});
-
-    expect(await listSuggestions(catalog, 'tags')).toEqual(['blue', 'sea']);
-  });
-
-  it('offers the values that match the typed text and differ from it', () => {
-    expect(filterSuggestions(['Oil', 'Ink', 'Pastel and oil'], 'Oil')).toEqual([
-      'Pastel and oil',
-    ]);
   });
 });

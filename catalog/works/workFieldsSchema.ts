@@ -1,13 +1,10 @@
-import {
-  array,
-  number,
-  object,
-  string,
-  type NumberSchema,
-  type ObjectSchema,
-} from 'yup';
+import {array, object, string, type ObjectSchema} from 'yup';
 import {LENGTH_UNITS, WORK_STATUSES, type WorkFields} from '../types';
-import {createTextSchema, type FieldError} from '../validation';
+import {
+  createTextSchema,
+  createTypedNumberSchema,
+  type FieldError,
+} from '../validation';
 import {parseLength, parsePrice, parseYear} from './parseNumbers';
 import {normalizeTags} from './tags';
 
@@ -47,18 +44,6 @@ export const EMPTY_WORK_FIELDS: WorkFields = {
   edition: '',
   inscriptions: '',
 };
-
-function createTypedNumberSchema(
-  parseText: (text: string) => number | null,
-): NumberSchema<number | null> {
-  return number()
-    .transform((value, input) =>
-      typeof input === 'string' ? parseText(input) : value,
-    )
-    .typeError({code: 'notANumber'} satisfies FieldError)
-    .nullable()
-    .defined();
-}
 
 const lengthSchema = createTypedNumberSchema(parseLength)
   .positive({code: 'notPositive'} satisfies FieldError)

@@ -1,11 +1,11 @@
 import {
   boolean,
-  number,
   type NumberSchema,
   object,
   type ObjectSchema,
   string,
 } from 'yup';
+import {createTypedNumberSchema} from '../../catalog/validation';
 import {parseLength} from '../../catalog/works/parseNumbers';
 import {MAX_OUTPUT_LONG_EDGE_PX} from '../../imaging/limits';
 import {hasUnknownToken} from './namePattern';
@@ -54,13 +54,7 @@ function createRangeSchema(
   parseText: (text: string) => number,
   {min, max}: {min: number; max: number},
 ): NumberSchema<number> {
-  return number()
-    .transform((value, input) =>
-      typeof input === 'string' ? parseText(input) : value,
-    )
-    .required()
-    .min(min)
-    .max(max);
+  return createTypedNumberSchema(parseText).required().min(min).max(max);
 }
 
 /** A numeric field also accepts the text that the user typed. */

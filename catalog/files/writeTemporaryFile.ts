@@ -1,5 +1,5 @@
-import type {Catalog} from '../catalog/Catalog';
-import {detectFullStorage} from '../catalog/files/detectFullStorage';
+import type {Catalog} from '../Catalog';
+import {detectFullStorage} from './detectFullStorage';
 
 /** Returns the path of a new file that the next launch deletes. */
 export async function writeTemporaryFile(
