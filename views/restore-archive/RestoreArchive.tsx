@@ -8,6 +8,7 @@ import {RestoreResult} from '../../components/restore/RestoreResult';
 import {Screen} from '../../components/Screen';
 import {useShowSheet} from '../../components/sheets/SheetHost';
 import {EmptyState} from '../../components/states/EmptyState';
+import {TextButton} from '../../components/TextButton';
 import {useAbortableTask} from '../../helpers/useAbortableTask';
 import {useServices} from '../../helpers/useServices';
 import {useTheme} from '../../helpers/useTheme';
@@ -36,10 +37,13 @@ export function RestoreArchive(): ReactElement {
   const {createSignal, abortTask} = useAbortableTask();
 
   async function confirmRestore(summary: RestoreSummary): Promise<boolean> {
+    setStep({name: 'idle'});
     const isConfirmed = await showSheet<boolean>(closeSheet => (
       <SummaryDialog summary={summary} onClose={closeSheet} />
     ));
-    setStep({name: isConfirmed ? 'restoring' : 'idle'});
+    if (isConfirmed) {
+      setStep({name: 'restoring'});
+    }
     return isConfirmed ?? false;
   }
 
@@ -87,8 +91,7 @@ export function RestoreArchive(): ReactElement {
               accessibilityLabel={formatMessage(messages.checking)}
               progress={step.progress}
             />
-            <Button
-              variant="secondary"
+            <TextButton
               label={formatMessage(commonMessages.cancel)}
               onPress={abortTask}
             />

@@ -18,7 +18,7 @@ export const messages = {
   checking: {id: 'restoreArchive.checking', defaultMessage: 'Checking the ZIP'},
   checkingDescription: {
     id: 'restoreArchive.checkingDescription',
-    defaultMessage: 'Recto makes sure that every photo is intact.',
+    defaultMessage: 'Making sure that every photo is intact.',
   },
   failedTitle: {
     id: 'restoreArchive.failedTitle',
@@ -37,7 +37,10 @@ export const messages = {
     defaultMessage: 'This ZIP was exported on {date, date, long}.',
   },
   restore: {id: 'restoreArchive.restore', defaultMessage: 'Restore'},
-  restoring: {id: 'restoreArchive.restoring', defaultMessage: 'Restoring…'},
+  restoring: {
+    id: 'restoreArchive.restoring',
+    defaultMessage: 'Restoring your library',
+  },
   restoringDescription: {
     id: 'restoreArchive.restoringDescription',
     defaultMessage: 'Keep Recto open until this is done.',

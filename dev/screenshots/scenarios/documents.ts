@@ -138,8 +138,8 @@ export async function showScanner(session: ScreenshotSession): Promise<void> {
   await session.waitForText('Delete 2 works?');
   await session.pressControl('Delete');
 
-  await session.getControl('Undo').waitFor();
-  await session.getControl('Undo').waitFor({state: 'hidden'});
+  await session.waitForText('Undo');
+  await session.screen.getByText('Undo').waitFor({state: 'hidden'});
   await cameraPermission.selectOption('blocked');
   await session.pressControl('Scan a label');
   await session.saveScreenshot('scan-label', 'permission-denied');
