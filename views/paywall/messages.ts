@@ -33,7 +33,7 @@ export const messages = {
   plansFailedDescription: {
     id: 'paywall.plansFailedDescription',
     defaultMessage:
-      'Check your connection and that you are signed in to the store.',
+      'Check your connection and that you’re signed in to the store.',
   },
   subscribe: {id: 'paywall.subscribe', defaultMessage: 'Subscribe'},
   restore: {id: 'paywall.restore', defaultMessage: 'Restore'},
@@ -72,7 +72,7 @@ export const outcomeTitles = {
 export const outcomeDescriptions = {
   pending: {
     id: 'paywall.outcomeDescription.pending',
-    defaultMessage: 'Studio unlocks as soon as the store confirms the payment.',
+    defaultMessage: 'Studio unlocks once it’s approved.',
   },
   cancelled: {
     id: 'paywall.outcomeDescription.cancelled',
@@ -84,10 +84,10 @@ export const outcomeDescriptions = {
   },
   nothingToRestore: {
     id: 'paywall.outcomeDescription.nothingToRestore',
-    defaultMessage: 'This store account has no active Studio subscription.',
+    defaultMessage: 'This store account doesn’t have Studio.',
   },
   restoreFailed: {
     id: 'paywall.outcomeDescription.restoreFailed',
-    defaultMessage: 'Check your connection, then tap Restore again.',
+    defaultMessage: 'Check your connection and try again.',
   },
 } satisfies MessageTable;
