@@ -52,28 +52,21 @@ export async function showWorkDocuments(
   await session.saveScreenshot('saved-documents', 'actions');
   await session.pressBackButton();
 
-  const databaseReads = session.controls.getByLabel('Database reads');
-  await databaseReads.selectOption('stalled');
-  await session.pressControl(/^Blue Fern/);
-  await session.saveScreenshot('document-viewer', 'loading');
-  await databaseReads.selectOption('failing');
-  await session.saveScreenshot('document-viewer', 'error');
+  await session.saveLoadStates('document-viewer', () =>
+    session.pressControl(/^Blue Fern/),
+  );
 }
 
 async function showChooserPlaceholders(
   session: ScreenshotSession,
 ): Promise<void> {
-  const databaseReads = session.controls.getByLabel('Database reads');
   const searchField = session.screen.getByPlaceholder(/^Search/);
   await searchField.fill('bronze');
   await session.waitForText('No matches');
   await session.saveScreenshot('work-chooser', 'no-matches');
-  await databaseReads.selectOption('stalled');
-  await searchField.fill('marble');
-  await session.saveScreenshot('work-chooser', 'loading');
-  await databaseReads.selectOption('failing');
-  await session.saveScreenshot('work-chooser', 'error');
-  await databaseReads.selectOption('normal');
+  await session.saveLoadStates('work-chooser', () =>
+    searchField.fill('marble'),
+  );
   await searchField.fill('');
 }
 

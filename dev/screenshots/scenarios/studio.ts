@@ -80,16 +80,11 @@ export async function showPresets(session: ScreenshotSession): Promise<void> {
 export async function showEmptyStudio(
   session: ScreenshotSession,
 ): Promise<void> {
-  const databaseReads = session.controls.getByLabel('Database reads');
   await session.openEmptyLibrary();
-  await databaseReads.selectOption('stalled');
-  await session.openSection('Studio');
-  await session.pressControl(/^Saved documents/);
-  await session.saveScreenshot('saved-documents', 'loading');
-  await databaseReads.selectOption('failing');
-  await session.saveScreenshot('saved-documents', 'error');
-  await databaseReads.selectOption('normal');
-  await session.pressControl('Try again');
+  await session.saveLoadStates('saved-documents', async () => {
+    await session.openSection('Studio');
+    await session.pressControl(/^Saved documents/);
+  });
   await session.saveScreenshot('saved-documents', 'empty');
   await session.pressControl('Create a document');
 
