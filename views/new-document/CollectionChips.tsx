@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {spacing} from '../../helpers/theme';
-import {useListCollectionsQuery} from '../../store/collections';
+import {useListCollectionNamesQuery} from '../../store/collections';
 import {messages} from './messages';
 
 interface CollectionChipsProps {
@@ -17,7 +17,7 @@ export function CollectionChips({
   onChange,
 }: CollectionChipsProps): ReactElement | null {
   const {formatMessage} = useIntl();
-  const {data: collections = []} = useListCollectionsQuery();
+  const {data: collections = []} = useListCollectionNamesQuery();
   if (collections.length === 0) {
     return null;
   }
