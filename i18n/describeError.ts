@@ -8,12 +8,14 @@ import {
   StorageFullError,
 } from '../catalog/errors';
 import {InvalidFieldsError, type FieldError} from '../catalog/validation';
+import {MissingImageError} from '../exporting/errors';
 import {
   CorruptImageError,
   OversizedImageError,
   UnsupportedImageError,
 } from '../imaging/errors';
 import {MAX_PHOTO_PIXEL_COUNT, MAX_PHOTO_SIZE_BYTES} from '../imaging/limits';
+import {DocumentFileUnavailableError} from '../studio/documents/errors';
 import {errorMessages, fieldErrorMessages} from './errorMessages';
 
 const MESSAGES_BY_ERROR_CLASS = [
@@ -25,6 +27,10 @@ const MESSAGES_BY_ERROR_CLASS = [
   },
   {ErrorClass: LastStageError, message: errorMessages.lastStage},
   {ErrorClass: CorruptImageError, message: errorMessages.corruptImage},
+  {
+    ErrorClass: DocumentFileUnavailableError,
+    message: errorMessages.documentUnavailable,
+  },
 ];
 
 const IMAGE_LIMITS = {
@@ -61,6 +67,9 @@ export function describeError(
     return formatMessage(errorMessages.duplicateCollectionName, {
       name: error.collectionName,
     });
+  }
+  if (error instanceof MissingImageError) {
+    return formatMessage(errorMessages.missingImage, {title: error.workTitle});
   }
   if (error instanceof UnsupportedImageError) {
     return error.format === 'unknown'

@@ -29,6 +29,16 @@ export const errorMessages = {
     id: 'error.duplicateCollectionName',
     defaultMessage: 'You already have a collection named “{name}”.',
   },
+  missingImage: {
+    id: 'error.missingImage',
+    defaultMessage:
+      'The image of “{title}” hasn’t synced to this phone yet. Try again when sync has finished.',
+  },
+  documentUnavailable: {
+    id: 'error.documentUnavailable',
+    defaultMessage:
+      'A PDF isn’t on this phone. If it was made on another one, turn on sync and connect to the internet.',
+  },
   lastStage: {
     id: 'error.lastStage',
     defaultMessage:
