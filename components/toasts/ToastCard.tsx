@@ -32,7 +32,7 @@ export function ToastCard({toast}: {toast: Toast}): ReactElement {
             {toast.message}
           </Text>
           {toast.action && (
-            <Text variant="action" color="accent">
+            <Text aria-hidden variant="action" color="accent">
               {toast.action.label}
             </Text>
           )}

@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet, type Animated, type ViewStyle} from 'react-native';
 import {NotifierRoot} from 'react-native-notifier';
 import {MOTION_DURATION_MS, spacing} from '../../helpers/theme';
@@ -10,38 +10,29 @@ import {ToastCard} from './ToastCard';
 const BRIEF_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-/**
- * Slides a toast in, and clears it after a timeout or a tap. The whole toast is its action's
- * button, because the notifier's own touchable hides nested controls from screen readers.
- */
+/** Slides a toast in, and clears it after a timeout or a tap. */
 export function ToastNotifier({toast}: {toast: Toast}): ReactElement {
   const dispatch = useStoreDispatch();
   const notifierRef = useRef<NotifierRoot>(null);
-  const {action, message} = toast;
+  const clearToast = useCallback(() => dispatch(setToast(null)), [dispatch]);
+  const {action} = toast;
 
   useEffect(() => {
     notifierRef.current?.showNotification({
       Component: ToastCard,
       componentProps: {toast},
+      onPress: clearToast,
     });
     const isBrief = toast.tone === 'success' && !toast.action;
     const timer = setTimeout(
-      () => dispatch(setToast(null)),
+      clearToast,
       isBrief ? BRIEF_DURATION_MS : LONG_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [dispatch, toast]);
+  }, [clearToast, toast]);
 
   return (
-    <Touchable
-      role={action ? 'button' : 'alert'}
-      aria-label={action?.label ?? message}
-      accessibilityHint={action && message}
-      onPress={() => {
-        dispatch(setToast(null));
-        action?.onPress();
-      }}
-      style={styles.target}>
+    <>
       <NotifierRoot
         ref={notifierRef}
         omitGlobalMethodsHookup
@@ -50,7 +41,18 @@ export function ToastNotifier({toast}: {toast: Toast}): ReactElement {
         animationDuration={MOTION_DURATION_MS}
         containerStyle={getEntranceStyle}
       />
-    </Touchable>
+      {/* It lies over the card's label, because the notifier's own touchable hides nested controls from screen readers. */}
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          onPress={() => {
+            clearToast();
+            action.onPress();
+          }}
+          style={styles.actionTarget}
+        />
+      )}
+    </>
   );
 }
 
@@ -77,4 +79,6 @@ function getEntranceStyle(
   };
 }
 
-const styles = StyleSheet.create({target: {pointerEvents: 'box-only'}});
+const styles = StyleSheet.create({
+  actionTarget: {position: 'absolute', top: 0, bottom: 0, end: 0, width: 112},
+});

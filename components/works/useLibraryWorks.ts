@@ -39,7 +39,7 @@ export function useLibraryWorks(query: WorkQuery): LibraryWorks {
   return {
     state: getState(),
     tiles,
-    totalCount,
+    totalCount: isError ? undefined : totalCount,
     loadNextPage: () => hasNextPage && fetchNextPage(),
     reloadWorks: refetch,
   };

@@ -156,3 +156,8 @@ body {
     display: block;
   }
 }
+
+/* A browser scrolls even a hidden overflow to reveal the focused field of a sheet that is sliding in. */
+[role='dialog'] > div > div {
+  overflow: clip !important;
+}

@@ -6,7 +6,7 @@ export async function showFirstLaunch(
   await session.page.emulateMedia({reducedMotion: 'reduce'});
   await session.openFirstLaunch();
   await session.saveScreenshot('welcome', 'last-frame');
-  await session.pressControl('Start');
+  await session.saveLoadStates('library', () => session.pressControl('Start'));
   await session.waitForText('No works yet');
   await session.saveScreenshot('library', 'empty');
   await session.pressControl('Restore my library');
@@ -37,9 +37,7 @@ export async function showLibrary(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Status');
   await session.saveScreenshot('library', 'status-filter');
   await session.pressBackButton();
-  await session.saveLoadStates('library', () =>
-    session.fillField('Search title, medium, tag', 'sculpture'),
-  );
+  await session.fillField('Search title, medium, tag', 'sculpture');
   await session.waitForText('No matches');
   await session.saveScreenshot('library', 'no-matches');
   await session.pressControl('Clear search');
