@@ -1,6 +1,5 @@
 import type {ComponentType} from 'react';
 import type {CaptureTarget} from '../catalog/captures/pendingCaptures';
-import type {PhotoGroup} from '../catalog/works/workDetails';
 import type {DocumentKind} from '../studio/documents/types';
 import type {PresetDraft} from '../studio/presets/presets';
 
@@ -33,8 +32,8 @@ export interface RouteParams {
   WorkForm: {workId: string; isNew: boolean};
   /** For new works, the form also assigns consecutive inventory numbers. */
   SharedFields: {workIds: string[]; isNew: boolean};
-  /** Opens at `stageId`, and swipes through the other photos of its group. */
-  PhotoViewer: {workId: string; group: PhotoGroup; stageId: string};
+  /** Opens at `stageId`, and swipes through the stages and then the additional photos. */
+  PhotoViewer: {workId: string; stageId: string};
   /** Compares the newest stage with `stageId`, or else with the oldest. */
   CompareStages: {workId: string; stageId?: string};
 

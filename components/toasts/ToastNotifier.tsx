@@ -63,6 +63,7 @@ function getEntranceStyle(
   const inputRange = [-200, 0];
   return {
     position: 'relative',
+    zIndex: 0,
     opacity: translateY.interpolate({
       inputRange,
       outputRange: [0, 1],

@@ -8,8 +8,13 @@ import {useDialogs} from '../sheets/useDialogs';
 import {useToasts} from '../toasts/useToasts';
 import {messages} from './messages';
 
-/** Returns a function that asks, moves works to the trash and offers Undo. It resolves with whether they were moved. */
-export function useDeleteWorks(): (workIds: string[]) => Promise<boolean> {
+/**
+ * Returns a function that asks, moves works to the trash and offers Undo. It resolves with
+ * whether they were moved. `onConfirm` finishes before they are.
+ */
+export function useDeleteWorks(
+  onConfirm?: () => Promise<void>,
+): (workIds: string[]) => Promise<boolean> {
   const {formatMessage} = useIntl();
   const {confirmAction} = useDialogs();
   const {showToast, showError} = useToasts();
@@ -28,6 +33,7 @@ export function useDeleteWorks(): (workIds: string[]) => Promise<boolean> {
       return false;
     }
     try {
+      await onConfirm?.();
       await trashWorks(workIds).unwrap();
     } catch (error) {
       showError(error);

@@ -72,7 +72,7 @@ async function runScenario(
 async function writeScreenshots(): Promise<void> {
   const {createServer} = await import('vite');
   const server = await createServer({
-    server: {port: 5180, strictPort: false, hmr: false},
+    server: {port: 5180, strictPort: false, watch: {ignored: ['**']}},
   });
   await server.listen();
   const browser = await chromium.launch(getLaunchOptions());

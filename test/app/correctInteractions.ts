@@ -45,7 +45,7 @@ export async function layOutView(testId) {
   );
 }
 
-function fireGesture(testId, events) {
+export function fireGesture(testId, events) {
   return act(async () =>
     fireGestureHandler(getByGestureTestId(testId), events),
   );

@@ -1,15 +1,12 @@
 import {act, fireEvent, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {State} from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
 import {createCollection} from '../../catalog/collections/collections';
 import {trashWorks} from '../../catalog/trash/trash';
 import {purgeWorks} from '../../catalog/trash/purge';
 import {editWorks} from '../../catalog/works/editWorks';
 import {getWorkDetails} from '../../catalog/works/workDetails';
+import {fireGesture, layOutView} from '../app/correctInteractions';
 import {
   fillField,
   findControl,
@@ -87,17 +84,6 @@ async function importPhotos({services}, count) {
     await findText(count > 1 ? RegExp(`${number} of ${count}$`) : /^Correct/);
     await pressControl('Save');
   }
-}
-
-async function fireLayout(testId) {
-  const view = await waitFor(() => getVisibleScreen().getByTestId(testId));
-  fireEvent(view, 'layout', {nativeEvent: {layout: {width: 400, height: 600}}});
-}
-
-function fireGesture(testId, events) {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId(testId), events),
-  );
 }
 
 function swipeLeft() {
@@ -478,7 +464,7 @@ describe('stages', () => {
     const phone = await createPhoneWithIris(['stage']);
     await openIris(phone);
     await pressControl(/^Stage 1,/);
-    await fireLayout('pager');
+    await layOutView('pager');
     return phone;
   }
 
@@ -560,7 +546,7 @@ describe('stages', () => {
   it('lets a screen reader move the divider of a comparison', async () => {
     await openFirstOfTwoStages();
     await pressControl('Compare');
-    await fireLayout('comparison');
+    await layOutView('comparison');
 
     fireEvent(await findField('Divider'), 'accessibilityAction', {
       nativeEvent: {actionName: 'increment'},
@@ -584,12 +570,22 @@ describe('additional photos', () => {
     expect(getTimelineLabels()).toHaveLength(1);
   });
 
-  it('closes the viewer when its only photo is deleted', async () => {
+  it('swipes from the front to the back', async () => {
     await openIris(await createPhoneWithIris(['back']));
+    await pressControl('View Iris full screen');
+    await layOutView('pager');
 
+    await swipeLeft();
+
+    expect(await findText('Back')).toBeOnTheScreen();
+  });
+
+  it('deletes the only additional photo', async () => {
+    await openIris(await createPhoneWithIris(['back']));
     await pressControl(/^Back,/);
     await findControl('Close');
-    await pressControls('More actions', 'Delete', 'Delete photo');
+
+    await pressControls('More actions', 'Delete', 'Delete photo', 'Close');
 
     expect(await findText(/^Add the back/)).toBeOnTheScreen();
   });

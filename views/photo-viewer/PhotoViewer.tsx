@@ -10,7 +10,6 @@ import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder
 import {MAX_BAR_FONT_SCALE} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
 import type {RouteParams} from '../../navigation/routes';
-import {useNavigation} from '../../navigation/useNavigation';
 import {useFindWorkDetailsQuery} from '../../store/works';
 import {messages} from './messages';
 import {PhotoActions} from './PhotoActions';
@@ -20,12 +19,10 @@ import {PhotoPager} from './PhotoPager';
 
 export function PhotoViewer({
   workId,
-  group,
   stageId,
 }: RouteParams['PhotoViewer']): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const {closeScreen} = useNavigation();
   const {data: details, isError, refetch} = useFindWorkDetailsQuery(workId);
   // An ID, because a new date can move the photo to another index.
   const [photoId, setPhotoId] = useState(stageId);
@@ -41,7 +38,7 @@ export function PhotoViewer({
       />
     );
   }
-  const photos = details[group];
+  const photos = [...details.stages, ...details.additionalPhotos];
   const count = photos.length;
   if (count === 0) {
     return (
@@ -62,14 +59,6 @@ export function PhotoViewer({
     setPhotoId(photos[nextIndex].id);
   }
 
-  function leaveDeletedPhoto(): void {
-    if (count === 1) {
-      closeScreen();
-    } else {
-      showPhoto(index === 0 ? 1 : index - 1);
-    }
-  }
-
   return (
     <Screen
       layout="fixed"
@@ -84,8 +73,8 @@ export function PhotoViewer({
             <PhotoMenuButton
               photo={photo}
               name={name}
-              canDelete={group === 'additionalPhotos' || count > 1}
-              onDeleted={leaveDeletedPhoto}
+              canDelete={photo.kind !== 'stage' || details.stages.length > 1}
+              onDeleted={() => showPhoto(Math.max(0, index - 1))}
             />
           }
         />

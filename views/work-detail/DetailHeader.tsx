@@ -12,7 +12,7 @@ import {commonMessages} from '../../i18n/commonMessages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {messages} from './messages';
 
-type MenuOption = DialogOption<() => Promise<void>>;
+type MenuOption = DialogOption<() => Promise<unknown>>;
 
 export function DetailHeader({
   details: {work, stages},
@@ -23,13 +23,8 @@ export function DetailHeader({
   const {openScreen, closeScreen} = useNavigation();
   const {chooseOption} = useDialogs();
   const saveAsPreset = useSaveAsPreset();
-  const deleteWorks = useDeleteWorks();
-
-  async function deleteWork(): Promise<void> {
-    if (await deleteWorks([work.id])) {
-      await closeScreen();
-    }
-  }
+  // Closing first keeps the state for a trashed work from flashing during the transition.
+  const deleteWorks = useDeleteWorks(closeScreen);
 
   async function openMenu(): Promise<void> {
     const compareOption: MenuOption = {
@@ -43,7 +38,7 @@ export function DetailHeader({
       label: formatMessage(messages.saveAsPreset),
     };
     const deleteOption: MenuOption = {
-      value: deleteWork,
+      value: () => deleteWorks([work.id]),
       icon: 'trash',
       label: formatMessage(messages.deleteWork),
       isDestructive: true,

@@ -40,7 +40,6 @@ export function MainImage({
           onPress={() =>
             openScreen('PhotoViewer', {
               workId: work.id,
-              group: 'stages',
               stageId: stage.id,
             })
           }

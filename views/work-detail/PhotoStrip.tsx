@@ -46,7 +46,7 @@ export function PhotoStrip({details, group}: PhotoStripProps): ReactElement {
       <Touchable
         aria-label={[name, date, mark].filter(Boolean).join(', ')}
         onPress={() =>
-          openScreen('PhotoViewer', {workId: work.id, group, stageId: photo.id})
+          openScreen('PhotoViewer', {workId: work.id, stageId: photo.id})
         }
         style={[styles.entry, {width}]}>
         <View style={[styles.imageBox, bounds]}>
