@@ -3,6 +3,7 @@ import {useIntl, type MessageDescriptor} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Slider} from '../../components/Slider';
 import {Text} from '../../components/Text';
+import {formatSign} from '../../helpers/formatSign';
 import {spacing} from '../../helpers/theme';
 import {
   ADJUSTMENT_RANGES,
@@ -49,13 +50,6 @@ const SLIDER_OPTIONS: Record<keyof ColorAdjustments, SliderOptions> = {
     trackColors: ['#55C070', '#E4E4E2', '#E060D0'],
   },
 };
-
-function formatSign(value: number): string {
-  if (value === 0) {
-    return '';
-  }
-  return value > 0 ? '+' : '−';
-}
 
 export function AdjustmentSlider({
   name,

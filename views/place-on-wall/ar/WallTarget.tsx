@@ -55,12 +55,7 @@ export function WallTarget({
         onAccessibilityAction={() => onTap()}
         style={StyleSheet.absoluteFill}>
         <Canvas style={StyleSheet.absoluteFill}>
-          <Points
-            {...outline}
-            color={fixedColors.overlay}
-
-            strokeWidth={5}
-          />
+          <Points {...outline} color={fixedColors.overlay} strokeWidth={5} />
           <Points {...outline} color={fixedColors.white} strokeWidth={2.5} />
         </Canvas>
       </View>

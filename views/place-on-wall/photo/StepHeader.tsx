@@ -2,9 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {Header} from '../../../components/Header';
 import {IconButton} from '../../../components/IconButton';
+import {hasLargeText} from '../../../helpers/hasLargeText';
 import {commonMessages} from '../../../i18n/commonMessages';
 import {useBackButton} from '../../../navigation/useBackButton';
-import {hasLargeText} from '../hasLargeText';
 
 interface StepHeaderProps {
   title?: string;

@@ -5,6 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue, type DerivedValue} from 'react-native-reanimated';
 import type {Matrix3} from '../../../imaging/geometry/matrix3';
 import type {Point, Size} from '../../../imaging/types';
+import {hasLargeText} from '../../../helpers/hasLargeText';
 import {
   dragPlacement,
   projectVisiblePoint,
@@ -12,7 +13,6 @@ import {
   snapScale,
 } from '../../../wall/placement';
 import type {WallArtwork} from '../../../wall/wallArtwork';
-import {hasLargeText} from '../hasLargeText';
 import {messages} from '../messages';
 import {describeSize} from './describeSize';
 import {SizeLabel} from './SizeLabel';
