@@ -32,6 +32,8 @@ export interface RouteParams {
   WorkForm: {workId: string; isNew: boolean};
   /** For new works, the form also assigns consecutive inventory numbers. */
   SharedFields: {workIds: string[]; isNew: boolean};
+  /** Steps through the works, for a title and a size each. */
+  CaptionForm: {workIds: string[]};
   /** Opens at `stageId`, and swipes through the stages and then the additional photos. */
   PhotoViewer: {workId: string; stageId: string};
   /** Compares the newest stage with `stageId`, or else with the oldest. */

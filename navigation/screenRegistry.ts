@@ -38,6 +38,7 @@ import {SyncServer} from '../views/sync-server/SyncServer';
 import {Trash} from '../views/trash/Trash';
 import {Welcome} from '../views/welcome/Welcome';
 import {WorkDetail} from '../views/work-detail/WorkDetail';
+import {CaptionForm} from '../views/work-form/CaptionForm';
 import {WorkForm} from '../views/work-form/WorkForm';
 import type {ScreenRegistry} from './routes';
 
@@ -66,6 +67,7 @@ export const screenRegistry: ScreenRegistry = {
   WorkDetail: {Component: WorkDetail, presentation: 'push'},
   WorkForm: {Component: WorkForm, presentation: 'modal'},
   SharedFields: {Component: SharedFields, presentation: 'modal'},
+  CaptionForm: {Component: CaptionForm, presentation: 'modal'},
   PhotoViewer: {
     Component: PhotoViewer,
     presentation: 'modal',

@@ -1,4 +1,4 @@
-import {useRef, type ReactElement} from 'react';
+import {useRef, type ReactElement, type Ref} from 'react';
 import {useIntl} from 'react-intl';
 import {Platform, StyleSheet, View, type TextInput} from 'react-native';
 import {LENGTH_NAMES} from '../../catalog/works/dimensionChanges';
@@ -7,6 +7,12 @@ import {FieldRow, getColumnStyle} from '../forms/FieldRow';
 import {TextField, type TextFieldProps} from '../forms/TextField';
 import {fieldMessages} from './messages';
 import {UnitField} from './UnitField';
+
+interface DimensionFieldsProps {
+  heightInputRef?: Ref<TextInput>;
+  /** Handles the return key of the width field. */
+  onSubmitWidth?: () => void;
+}
 
 interface LengthFieldProps extends Omit<TextFieldProps, 'label'> {
   name: (typeof LENGTH_NAMES)[number];
@@ -21,7 +27,10 @@ const LENGTH_KEYBOARD_TYPE =
 
 const MIN_PAIR_WIDTH_PT = 152;
 
-export function DimensionFields(): ReactElement {
+export function DimensionFields({
+  heightInputRef,
+  onSubmitWidth,
+}: DimensionFieldsProps): ReactElement {
   const widthInputRef = useRef<TextInput>(null);
   const pairStyle = [styles.pair, getColumnStyle(MIN_PAIR_WIDTH_PT)];
   return (
@@ -29,11 +38,16 @@ export function DimensionFields(): ReactElement {
       <View style={pairStyle}>
         <LengthField
           name="height"
+          ref={heightInputRef}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => widthInputRef.current?.focus()}
         />
-        <LengthField name="width" ref={widthInputRef} />
+        <LengthField
+          name="width"
+          ref={widthInputRef}
+          onSubmitEditing={onSubmitWidth}
+        />
       </View>
       <View style={pairStyle}>
         <LengthField name="depth" />

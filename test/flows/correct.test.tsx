@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {listPendingCaptures} from '../../catalog/captures/pendingCaptures';
 import {selectData} from '../../catalog/records/readRecords';
 import {
@@ -12,7 +13,9 @@ import {
   resumeCaptures,
 } from '../app/correctInteractions';
 import {
+  fillField,
   findControl,
+  findField,
   findText,
   getVisibleScreen,
   pressBackButton,
@@ -22,6 +25,8 @@ import {
 import {createTestPhone, launchApp} from '../app/launchApp';
 import {addWork, createPlainImage} from '../createTestCatalog';
 import {createArtworkPhoto, drawImage} from '../photos/createPhoto';
+
+const TWO_PLAIN_FILES = {'1.jpg': undefined, '2.jpg': undefined};
 
 let phone;
 
@@ -69,6 +74,30 @@ describe('import', () => {
     expect(await findText('cut.jpg')).toBeOnTheScreen();
     expect(await findText(/damaged/)).toBeOnTheScreen();
     expect(await findControl('Continue with 1 photo')).toBeEnabled();
+  });
+
+  it('keeps the photos that were stored before the import was cancelled', async () => {
+    const resumeWorker = pauseWorker(phone);
+    await importFiles(phone, TWO_PLAIN_FILES);
+    await findText('0 of 2');
+
+    await pressControl('Cancel');
+    resumeWorker();
+
+    expect(await findText('1 unsaved photo')).toBeOnTheScreen();
+  });
+
+  it('opens the form for the saved photo after stopping early', async () => {
+    await importFiles(phone, TWO_PLAIN_FILES);
+    await pressControl('Save');
+    await findText(/2 of 2/);
+    await findControl('Rotate');
+
+    await pressControl('Cancel');
+    await pressControl('Keep for later');
+
+    expect(await findText('Details')).toBeOnTheScreen();
+    expect(await listPendingCaptures(phone.catalog)).toHaveLength(1);
   });
 
   it('links to the settings when photo access is denied', async () => {
@@ -216,25 +245,40 @@ describe('saving and leaving', () => {
 });
 
 describe('review grid', () => {
-  it('applies one photo’s light and color to all', async () => {
+  async function applyRaisedExposureToAll() {
     await resumeCaptures(phone, 2);
     await pressControl(/^Photo 2/);
     await raiseExposure();
     await pressControl('Done');
-
     await pressControl('Options for photo 2');
     await pressControl('Apply light and color to all');
-
     await findText(/applied to all/);
-    const [firstCapture] = await listPendingCaptures(phone.catalog);
-    expect(firstCapture.correction.exposure).toBe(0.1);
+  }
+
+  async function listExposures() {
+    const captures = await listPendingCaptures(phone.catalog);
+    return captures.map(({correction}) => correction.exposure);
+  }
+
+  it('applies one photo’s light and color to all', async () => {
+    await applyRaisedExposureToAll();
+
+    expect(await listExposures()).toEqual([0.1, 0.1]);
   });
 
-  it('removes one photo and keeps the others', async () => {
+  it('restores each photo’s own light and color on Undo', async () => {
+    await applyRaisedExposureToAll();
+
+    await pressControl('Undo');
+
+    await waitFor(async () => expect(await listExposures()).toEqual([0, 0.1]));
+  });
+
+  it('discards one photo and keeps the others', async () => {
     await resumeCaptures(phone, 2);
 
     await pressControl('Options for photo 1');
-    await pressControl('Remove photo');
+    await pressControl('Discard photo');
     await pressControl('Discard');
 
     await findText('1 photo, 1 to check');
@@ -276,5 +320,43 @@ describe('review grid', () => {
       '2',
       '3',
     ]);
+  });
+});
+
+describe('titles and sizes of a batch', () => {
+  beforeEach(async () => {
+    await resumeCaptures(phone, 2);
+    await pressControl('Save all');
+    await fillField('Medium', 'Oil');
+    await pressControl(/^Title and size of each work/);
+    await fillField('Title', 'Iris');
+    await pressControl('Next');
+    await findText('2 of 2');
+  });
+
+  it('saves each work’s own values with the shared ones', async () => {
+    await fillField('Title', 'Marsh');
+    await fillField('Height', '11 3/4');
+
+    await pressControl('Done');
+
+    await findControl('Open menu');
+    expect(await listRecords('work')).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({title: 'Iris', height: null, medium: 'Oil'}),
+        expect.objectContaining({title: 'Marsh', height: 11.75, medium: 'Oil'}),
+      ]),
+    );
+  });
+
+  it('keeps typed text through a return to the previous work', async () => {
+    await fillField('Title', 'Marsh');
+
+    await pressControl('Previous work');
+    await findText('1 of 2');
+    await pressControl('Next');
+
+    await findText('2 of 2');
+    expect(await findField('Title')).toHaveDisplayValue('Marsh');
   });
 });

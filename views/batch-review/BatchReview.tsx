@@ -31,7 +31,7 @@ export function BatchReview({
     isError,
     refetch,
   } = useListPendingCapturesQuery({batchId});
-  const {isSaving, saveBatch, removeCapture, requestExit} = useBatchActions(
+  const {isSaving, saveBatch, discardCapture, requestExit} = useBatchActions(
     captures,
     savedWorkIds,
   );
@@ -98,7 +98,7 @@ export function BatchReview({
       <CaptureGrid
         captures={captures}
         isPaused={isSaving || !isScreenVisible}
-        onRemove={removeCapture}
+        onDiscard={discardCapture}
       />
     </Screen>
   );

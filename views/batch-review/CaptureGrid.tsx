@@ -9,12 +9,13 @@ import {Text} from '../../components/Text';
 import {spacing} from '../../helpers/theme';
 import {CaptureTile} from './CaptureTile';
 import {messages} from './messages';
+import {useApplyToAll} from './useApplyToAll';
 
 interface CaptureGridProps {
   captures: PendingCapture[];
   /** Stops rendering previews, which would delay Correct and saving. */
   isPaused: boolean;
-  onRemove: (capture: PendingCapture) => void;
+  onDiscard: (capture: PendingCapture) => void;
 }
 
 const MIN_COLUMN_WIDTH_PT = 180;
@@ -23,10 +24,11 @@ const HALF_GUTTER_PT = 6;
 export function CaptureGrid({
   captures,
   isPaused,
-  onRemove,
+  onDiscard,
 }: CaptureGridProps): ReactElement {
   const {formatMessage} = useIntl();
   const {width} = useSafeAreaFrame();
+  const applyToAll = useApplyToAll(captures);
   const count = captures.length;
   const flaggedCount = captures.filter(
     capture => listCaptureFlags(capture).length > 0,
@@ -43,7 +45,8 @@ export function CaptureGrid({
             capture={item}
             number={index + 1}
             isPaused={isPaused}
-            onRemove={() => onRemove(item)}
+            onApplyToAll={() => applyToAll(item)}
+ onDiscard={() => onDiscard(item)}
           />
         </View>
       )}

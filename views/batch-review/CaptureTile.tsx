@@ -7,13 +7,11 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {useDialogs} from '../../components/sheets/useDialogs';
 import {Text} from '../../components/Text';
-import {useToasts} from '../../components/toasts/useToasts';
 import {Touchable} from '../../components/Touchable';
 import {radii, spacing, TOUCH_TARGET_PT, typography} from '../../helpers/theme';
 import {createThemedStyles} from '../../helpers/useTheme';
 import {MAX_OUTPUT_LONG_EDGE_PX} from '../../imaging/limits';
 import {useNavigation} from '../../navigation/useNavigation';
-import {useApplyAdjustmentsToBatchMutation} from '../../store/pendingCaptures';
 import {CapturePreview} from './CapturePreview';
 import {messages} from './messages';
 
@@ -21,21 +19,21 @@ interface CaptureTileProps {
   capture: PendingCapture;
   number: number;
   isPaused: boolean;
-  onRemove: () => void;
+  onApplyToAll: () => void;
+  onDiscard: () => void;
 }
 
 export function CaptureTile({
   capture,
   number,
   isPaused,
-  onRemove,
+  onApplyToAll,
+  onDiscard,
 }: CaptureTileProps): ReactElement {
   const {formatMessage} = useIntl();
   const styles = useThemedStyles();
   const {chooseOption} = useDialogs();
   const {openScreen} = useNavigation();
-  const {showToast, showError} = useToasts();
-  const [applyAdjustmentsToBatch] = useApplyAdjustmentsToBatchMutation();
   const title = formatMessage(messages.photo, {number});
   const flagLabels = listCaptureFlags(capture).map(flag =>
     formatMessage(messages[flag], {maxLongEdgePx: MAX_OUTPUT_LONG_EDGE_PX}),
@@ -48,18 +46,6 @@ export function CaptureTile({
     });
   }
 
-  async function applyAdjustments(): Promise<void> {
-    try {
-      await applyAdjustmentsToBatch(capture.id).unwrap();
-      showToast({
-        tone: 'success',
-        message: formatMessage(messages.appliedToAll),
-      });
-    } catch (error) {
-      showError(error);
-    }
-  }
-
   async function showOptions(): Promise<void> {
     const runAction = await chooseOption<() => void>({
       title,
@@ -70,15 +56,15 @@ export function CaptureTile({
           label: formatMessage(messages.correct),
         },
         {
-          value: applyAdjustments,
+          value: onApplyToAll,
           icon: 'sun',
           label: formatMessage(messages.applyToAll),
           description: formatMessage(messages.applyToAllDescription),
         },
         {
-          value: onRemove,
+          value: onDiscard,
           icon: 'trash',
-          label: formatMessage(messages.remove),
+          label: formatMessage(messages.discard),
           isDestructive: true,
         },
       ],

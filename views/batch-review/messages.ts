@@ -22,7 +22,7 @@ export const messages = {
     id: 'batchReview.uncertainCorners',
     defaultMessage: 'Check corners',
   },
-  blur: {id: 'batchReview.blur', defaultMessage: 'Blurry'},
+  blur: {id: 'batchReview.blur', defaultMessage: 'Blurred'},
   glare: {id: 'batchReview.glare', defaultMessage: 'Glare'},
   reducedSize: {
     id: 'batchReview.reducedSize',
@@ -43,7 +43,7 @@ export const messages = {
     id: 'batchReview.appliedToAll',
     defaultMessage: 'Light and color applied to all photos',
   },
-  remove: {id: 'batchReview.remove', defaultMessage: 'Remove photo'},
+  discard: {id: 'batchReview.discard', defaultMessage: 'Discard photo'},
   saveAll: {
     id: 'batchReview.saveAll',
     defaultMessage: '{count, plural, one {Save} other {Save all}}',
@@ -64,6 +64,6 @@ export const messages = {
   },
   emptyDescription: {
     id: 'batchReview.emptyDescription',
-    defaultMessage: 'Every photo of this batch has been saved or removed.',
+    defaultMessage: 'Every photo of this batch has been saved or discarded.',
   },
 } satisfies MessageTable;

@@ -14,7 +14,7 @@ import {messages} from './messages';
 interface BatchActions {
   isSaving: boolean;
   saveBatch(): Promise<void>;
-  removeCapture(capture: PendingCapture): Promise<void>;
+  discardCapture(capture: PendingCapture): Promise<void>;
   requestExit(): Promise<void>;
 }
 
@@ -63,7 +63,7 @@ export function useBatchActions(
     }
   }
 
-  async function removeCapture({id, source}: PendingCapture): Promise<void> {
+  async function discardCapture({id, source}: PendingCapture): Promise<void> {
     if ((await discardCaptures([id], source)) && captures.length === 1) {
       await finishReview();
     }
@@ -80,5 +80,5 @@ export function useBatchActions(
     }
   }
 
-  return {isSaving, saveBatch, removeCapture, requestExit};
+  return {isSaving, saveBatch, discardCapture, requestExit};
 }

@@ -1,8 +1,10 @@
-import {Formik} from 'formik';
-import type {ReactElement} from 'react';
+import {Formik, type FormikProps} from 'formik';
+import {useRef, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {FormHeader} from '../../components/forms/FormHeader';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {ListGroup} from '../../components/lists/ListGroup';
+import {ListRow} from '../../components/lists/ListRow';
 import {useToasts} from '../../components/toasts/useToasts';
 import {CaptionFields} from '../../components/work-fields/CaptionFields';
 import {CollectionsField} from '../../components/work-fields/CollectionsField';
@@ -32,12 +34,14 @@ export function SharedFields({
   isNew,
 }: RouteParams['SharedFields']): ReactElement {
   const {formatMessage} = useIntl();
-  const {closeScreen} = useNavigation();
+  const {closeScreen, replaceScreen} = useNavigation();
   const {showToast, showError} = useToasts();
   const {defaultArtist, defaultUnit, lastCurrency} =
     useStoreSelector(selectAllSettings);
   const {validateValues, parseValues} = useWorkFormSchema();
   const saveWorks = useSaveWorks();
+  const formikRef = useRef<FormikProps<WorkFormValues>>(null);
+  const opensCaptionForm = useRef(false);
 
   async function saveForm(values: WorkFormValues): Promise<void> {
     const {tags, ...fields} = getFilledFields(values, parseValues(values));
@@ -49,7 +53,9 @@ export function SharedFields({
         addedCollectionIds: values.collectionIds,
         assignsInventoryNumbers: isNew,
       });
-      if (isSaved) {
+      if (isSaved && opensCaptionForm.current) {
+        await replaceScreen('CaptionForm', {workIds});
+      } else if (isSaved) {
         showToast({
           tone: 'success',
           message: formatMessage(messages.saved, {count: workIds.length}),
@@ -61,8 +67,17 @@ export function SharedFields({
     }
   }
 
+  async function saveAndOpenCaptionForm(): Promise<void> {
+    if (formikRef.current && !formikRef.current.isSubmitting) {
+      opensCaptionForm.current = true;
+      await formikRef.current.submitForm();
+      opensCaptionForm.current = false;
+    }
+  }
+
   return (
     <Formik
+      innerRef={formikRef}
       initialValues={getPartialFormValues({
         artist: isNew ? defaultArtist : '',
         unit: defaultUnit,
@@ -73,6 +88,14 @@ export function SharedFields({
       <FormScreen header={<FormHeader title={formatMessage(messages.title)} />}>
         <WorksSummary workIds={workIds} isNew={isNew} />
         <CaptionFields />
+        <ListGroup>
+          <ListRow
+            icon="edit"
+            title={formatMessage(messages.captionEach)}
+            description={formatMessage(messages.captionEachDescription)}
+            onPress={saveAndOpenCaptionForm}
+          />
+        </ListGroup>
         {isNew && <InventoryRange count={workIds.length} />}
         <StatusField isOptional />
         <TagsField />

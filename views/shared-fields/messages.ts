@@ -5,12 +5,20 @@ export const messages = {
   newDescription: {
     id: 'sharedFields.newDescription',
     defaultMessage:
-      'Fill in what they have in common. You can give each a title later.',
+      'Fill in what they have in common. Then give each its own title.',
   },
   editDescription: {
     id: 'sharedFields.editDescription',
     defaultMessage:
       'What you fill in replaces that field in each work, and tags and collections are added. Blank fields stay as they are.',
+  },
+  captionEach: {
+    id: 'sharedFields.captionEach',
+    defaultMessage: 'Title and size of each work',
+  },
+  captionEachDescription: {
+    id: 'sharedFields.captionEachDescription',
+    defaultMessage: 'Saves this form, then goes one by one',
   },
   otherCount: {
     id: 'sharedFields.otherCount',
