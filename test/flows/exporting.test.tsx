@@ -169,6 +169,16 @@ describe('Submission', () => {
     expect(await findText('1 image is under 1,920 px')).toBeOnTheScreen();
   });
 
+  it('leads to the form for works that lack details', async () => {
+    await addWork(phone.catalog, MARSH);
+    await openSubmission('Iris', 'Marsh');
+    await findText('2 works lack details');
+
+    await pressControl('Fill in');
+
+    expect(await findText('1 of 2')).toBeOnTheScreen();
+  });
+
   it('says so when no quality fits the size limit', async () => {
     const noise = drawImage({width: 240, height: 180}, (x, y) =>
       Array(3).fill((x * x * 31 + y * y * 57 + x * y * 13) % 251),

@@ -19,10 +19,8 @@ export function EntryRow({entry}: {entry: SubmissionEntry}): ReactElement {
         <WorkSummary
           image={currentVersion}
           title={work.title}
-          details={[
-            fileName,
-            size && formatMessage(messages.pixelSize, {...size}),
-          ]}
+          details={[size && formatMessage(messages.pixelSize, {...size})]}
+          description={fileName}
         />
       </View>
     </View>

@@ -15,6 +15,7 @@ import {useStoreSelector} from '../../store/hooks';
 import {selectAllSettings} from '../../store/settings';
 import {EntryRow} from './EntryRow';
 import {messages} from './messages';
+import {MissingFactsBanner} from './MissingFactsBanner';
 import {PreviewStrip} from './PreviewStrip';
 import {RuleFields} from './RuleFields';
 import {RulesForm} from './RulesForm';
@@ -36,10 +37,8 @@ export function SubmissionEditor({
   const [workIds, setWorkIds] = useState(() => works.map(getWorkId));
 
   const worksById = new Map(works.map(work => [getWorkId(work), work]));
-  const entries = planSubmission(
-    workIds.flatMap(workId => worksById.get(workId) ?? []),
-    submissionSettings,
-  );
+  const orderedWorks = workIds.flatMap(workId => worksById.get(workId) ?? []);
+  const entries = planSubmission(orderedWorks, submissionSettings);
   const undersizedCount = entries.filter(entry => entry.isUndersized).length;
 
   function shareSubmission(settings: SubmissionSettings): void {
@@ -58,6 +57,10 @@ export function SubmissionEditor({
         description={formatMessage(messages.description)}
       />
       <PreviewStrip entries={entries} padding={submissionSettings.padding} />
+      <MissingFactsBanner
+        works={orderedWorks.map(({work}) => work)}
+        isAnonymous={submissionSettings.isAnonymous}
+      />
       <RuleFields firstFileName={entries[0].fileName} />
       {undersizedCount > 0 && (
         <Banner

@@ -68,6 +68,23 @@ export const messages = {
     defaultMessage:
       'Recto never enlarges. For more pixels, fill the frame with the work.',
   },
+  missingArtistTitle: {
+    id: 'submission.missingArtistTitle',
+    defaultMessage: '{count, plural, one {# work has} other {# works have}} no artist',
+  },
+  missingArtistDescription: {
+    id: 'submission.missingArtistDescription',
+    defaultMessage: 'File names and the image list need it.',
+  },
+  missingCaptionTitle: {
+    id: 'submission.missingCaptionTitle',
+    defaultMessage: '{count, plural, one {# work lacks} other {# works lack}} details',
+  },
+  missingCaptionDescription: {
+    id: 'submission.missingCaptionDescription',
+    defaultMessage: 'A jury expects a title, year, medium and size.',
+  },
+  fillIn: {id: 'submission.fillIn', defaultMessage: 'Fill in'},
   share: {
     id: 'submission.share',
     defaultMessage: 'Share files',

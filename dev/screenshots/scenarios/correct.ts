@@ -58,6 +58,14 @@ export async function showCorners(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Keep for later');
   await session.waitForText('2 unsaved photos');
   await session.saveScreenshot('library', 'unsaved-photos');
+  await session.saveLoadStates('batch-review', () =>
+    session.pressControl('Resume'),
+  );
+  await session.waitForText(/^2 photos/);
+  await session.saveLoadStates('correct', () =>
+    session.pressControl(/^Photo 2/),
+  );
+  await corner.waitFor();
 }
 
 export async function showLightAndColor(

@@ -4,7 +4,7 @@ export async function showExport(session: ScreenshotSession): Promise<void> {
   await session.openSampleLibrary();
   await session.pressControl('Select');
   await session.pressControl(/^Harbor at Dusk/);
-  await session.pressControl('Export');
+  await session.saveLoadStates('export', () => session.pressControl('Export'));
   await session.waitForText('PNG for your archive');
   await session.saveScreenshot('export', 'one-work');
   await session.pressBackButton();

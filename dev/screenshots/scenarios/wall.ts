@@ -25,6 +25,7 @@ async function selectOption(
 async function openSampleWork(session: ScreenshotSession): Promise<void> {
   await session.openSampleLibrary();
   await session.pressControl(/^Harbor at Dusk/);
+  await session.waitForText('Stages');
 }
 
 async function saveState(
@@ -105,7 +106,9 @@ export async function showWallSearch(
 ): Promise<void> {
   await openSampleWork(session);
   await selectOption(session, 'Wall plane', 'notFound');
-  await session.pressControl('Place on Wall');
+  await session.saveLoadStates('place-on-wall', () =>
+    session.pressControl('Place on Wall'),
+  );
   await saveState(session, 'mapping', 'Mapping the room');
   await selectOption(session, 'AR tracking', 'tooDark');
   await saveState(session, 'too-dark', 'Too dark');
