@@ -6,6 +6,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {listCaptureFlags} from '../../catalog/captures/captureFlags';
 import type {PendingCapture} from '../../catalog/captures/pendingCaptures';
 import {Text} from '../../components/Text';
+import {hasLargeText} from '../../helpers/hasLargeText';
 import {spacing} from '../../helpers/theme';
 import {CaptureTile} from './CaptureTile';
 import {messages} from './messages';
@@ -20,6 +21,14 @@ interface CaptureGridProps {
 
 const MIN_COLUMN_WIDTH_PT = 180;
 const HALF_GUTTER_PT = 6;
+
+function getColumnCount(displayWidth: number): number {
+  const columnCount = Math.max(
+    2,
+    Math.floor(displayWidth / MIN_COLUMN_WIDTH_PT),
+  );
+  return hasLargeText() ? Math.floor(columnCount / 2) : columnCount;
+}
 
 export function CaptureGrid({
   captures,
@@ -36,7 +45,7 @@ export function CaptureGrid({
 
   return (
     <FlashList
-      numColumns={Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH_PT))}
+      numColumns={getColumnCount(width)}
       data={captures}
       keyExtractor={capture => capture.id}
       renderItem={({item, index}) => (
@@ -46,7 +55,7 @@ export function CaptureGrid({
             number={index + 1}
             isPaused={isPaused}
             onApplyToAll={() => applyToAll(item)}
- onDiscard={() => onDiscard(item)}
+            onDiscard={() => onDiscard(item)}
           />
         </View>
       )}
@@ -73,5 +82,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
-  cell: {paddingHorizontal: HALF_GUTTER_PT, paddingBottom: spacing.md},
+  cell: {
+    flexGrow: 1,
+    paddingHorizontal: HALF_GUTTER_PT,
+    paddingBottom: spacing.md,
+  },
 });

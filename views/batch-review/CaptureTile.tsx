@@ -73,7 +73,7 @@ export function CaptureTile({
   }
 
   return (
-    <View>
+    <View style={styles.card}>
       <Touchable
         aria-label={[title, ...flagLabels].join(', ')}
         onPress={openCorrect}
@@ -87,23 +87,22 @@ export function CaptureTile({
       </Touchable>
       <View style={styles.footer}>
         <View aria-hidden style={styles.caption}>
-          <Text variant="label" color="textSecondary">
-            {number}
-          </Text>
-          <View style={styles.flags}>
-            {flagLabels.map(label => (
-              <View key={label} style={styles.flag}>
-                <Icon name="warning" size={14} color="warning" />
-                <Text variant="label" color="warning" style={styles.flagLabel}>
-                  {label}
-                </Text>
-              </View>
-            ))}
-          </View>
+          {flagLabels.length === 0 && (
+            <Text variant="label" color="textSecondary">
+              {title}
+            </Text>
+          )}
+          {flagLabels.map(label => (
+            <View key={label} style={styles.flag}>
+              <Icon name="warning" size={14} color="warning" />
+              <Text variant="label" color="warning" style={styles.flagLabel}>
+                {label}
+              </Text>
+            </View>
+          ))}
         </View>
         <IconButton
           icon="more"
-          edge="end"
           accessibilityLabel={formatMessage(messages.photoOptions, {number})}
           onPress={showOptions}
         />
@@ -113,21 +112,21 @@ export function CaptureTile({
 }
 
 const useThemedStyles = createThemedStyles(({colors}) => ({
-  picture: {
-    aspectRatio: 1,
-    padding: spacing.md,
+  card: {
+    flexGrow: 1,
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
-  footer: {flexDirection: 'row', alignItems: 'flex-start'},
+  picture: {aspectRatio: 1, margin: spacing.md, marginBottom: 0},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingStart: spacing.md,
+  },
   caption: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingTop: (TOUCH_TARGET_PT - typography.label.lineHeight) / 2,
+    paddingVertical: (TOUCH_TARGET_PT - typography.label.lineHeight) / 2,
   },
-  flags: {flexShrink: 1},
   flag: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   flagLabel: {flexShrink: 1},
 }));

@@ -4,8 +4,7 @@ export const messages = {
   title: {id: 'sharedFields.title', defaultMessage: 'Shared details'},
   newDescription: {
     id: 'sharedFields.newDescription',
-    defaultMessage:
-      'Fill in what they have in common. Then give each its own title.',
+    defaultMessage: 'Fill in what they have in common.',
   },
   editDescription: {
     id: 'sharedFields.editDescription',

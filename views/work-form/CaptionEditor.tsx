@@ -91,11 +91,15 @@ export function CaptionEditor({
     isGoingBack.current = false;
   }
 
+  const hasNextWork = index + 1 < count;
   const header = (
     <FormHeader
-      title={formatMessage(captionMessages.position, {number: index + 1, count})}
+      title={formatMessage(captionMessages.position, {
+        number: index + 1,
+        count,
+      })}
       submitLabel={formatMessage(
-        index + 1 < count ? captionMessages.next : commonMessages.done,
+        hasNextWork ? captionMessages.next : commonMessages.done,
       )}
     />
   );
@@ -132,9 +136,9 @@ export function CaptionEditor({
             style={getColumnStyle(82)}
           />
         </FieldRow>
-<Text variant="caption" color="textSecondary" align="center">
-            {formatMessage(captionMessages.hint)}
-          </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {formatMessage(captionMessages.hint)}
+        </Text>
         {index > 0 && (
           <TextButton
             label={formatMessage(captionMessages.previous)}

@@ -9,6 +9,6 @@ export const captionMessages = {
   previous: {id: 'captionForm.previous', defaultMessage: 'Previous work'},
   hint: {
     id: 'captionForm.hint',
-    defaultMessage: 'Each work is saved as you go, so you can stop at any time.',
+    defaultMessage: 'Next saves this work. You can stop at any time.',
   },
 } satisfies MessageTable;
