@@ -40,7 +40,8 @@ export const messages = {
   },
   dragHint: {
     id: 'correct.dragHint',
-    defaultMessage: 'Drag each handle onto a corner of the work.',
+    defaultMessage:
+      'Drag each handle onto a corner of the work.\nTo leave out a frame, tap Detect.',
   },
   uncertainHint: {
     id: 'correct.uncertainHint',

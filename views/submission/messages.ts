@@ -70,7 +70,8 @@ export const messages = {
   },
   missingArtistTitle: {
     id: 'submission.missingArtistTitle',
-    defaultMessage: '{count, plural, one {# work has} other {# works have}} no artist',
+    defaultMessage:
+      '{count, plural, one {# work has} other {# works have}} no artist',
   },
   missingArtistDescription: {
     id: 'submission.missingArtistDescription',
@@ -78,7 +79,8 @@ export const messages = {
   },
   missingCaptionTitle: {
     id: 'submission.missingCaptionTitle',
-    defaultMessage: '{count, plural, one {# work lacks} other {# works lack}} details',
+    defaultMessage:
+      '{count, plural, one {# work lacks} other {# works lack}} details',
   },
   missingCaptionDescription: {
     id: 'submission.missingCaptionDescription',

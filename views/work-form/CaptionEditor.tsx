@@ -136,9 +136,11 @@ export function CaptionEditor({
             style={getColumnStyle(82)}
           />
         </FieldRow>
-        <Text variant="caption" color="textSecondary" align="center">
-          {formatMessage(captionMessages.hint)}
-        </Text>
+        {hasNextWork && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {formatMessage(captionMessages.hint)}
+          </Text>
+        )}
         {index > 0 && (
           <TextButton
             label={formatMessage(captionMessages.previous)}

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState, type ReactElement} from 'react';
 import type {LengthUnit} from '../../catalog/types';
 import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
@@ -18,6 +19,8 @@ export function CaptionForm({
     isError,
     refetch,
   } = useFindWorkDetailsQuery(workIds[index]);
+  // Preloads the next work, because a placeholder between two works would close the keyboard.
+  useFindWorkDetailsQuery(workIds[index + 1] ?? skipToken);
 
   async function showWork(nextIndex: number, unit: LengthUnit): Promise<void> {
     if (nextIndex < workIds.length) {
