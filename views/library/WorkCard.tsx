@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {WorkTile} from '../../catalog/library/workTiles';
 import {SelectionMark} from '../../components/SelectionMark';
 import {StatusChip} from '../../components/StatusChip';
@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {spacing} from '../../helpers/theme';
+import {createThemedStyles} from '../../helpers/useTheme';
 import {statusMessages} from '../../i18n/workMessages';
 
 interface WorkCardProps {
@@ -30,6 +31,7 @@ function getImageWidthPercent({thumbnail}: WorkTile): number {
 export const WorkCard = memo(
   ({tile, isSelected, onPress, onLongPress}: WorkCardProps): ReactElement => {
     const {formatMessage} = useIntl();
+    const styles = useThemedStyles();
     const syncLabel = useSyncStateLabel(tile.syncState);
     const isSelecting = isSelected !== undefined;
     const label = [
@@ -73,9 +75,14 @@ export const WorkCard = memo(
   },
 );
 
-const styles = StyleSheet.create({
+const useThemedStyles = createThemedStyles(({colors}) => ({
   // The minimum height keeps the selection mark of a panorama off the title.
-  imageArea: {justifyContent: 'flex-end', minHeight: 40},
+  imageArea: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 40,
+    backgroundColor: colors.surface,
+  },
   mark: {position: 'absolute', top: spacing.sm, right: spacing.sm},
   title: {marginTop: spacing.sm, marginBottom: spacing.xs},
   facts: {
@@ -85,4 +92,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   year: {marginStart: 'auto'},
-});
+}));
