@@ -5,23 +5,22 @@ import {Header} from '../../components/Header';
 import {ScreenList} from '../../components/lists/ScreenList';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
-import {useDialogs} from '../../components/sheets/useDialogs';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
 import {useRestoreWork} from '../../components/works/useRestoreWork';
-import {useListTrashQuery, usePurgeWorksMutation} from '../../store/trash';
+import {useListTrashQuery} from '../../store/trash';
 import {messages} from './messages';
 import {TrashRow} from './TrashRow';
+import {usePurgeWorks} from './usePurgeWorks';
 
 export function Trash(): ReactElement {
   const {formatMessage} = useIntl();
-  const {confirmAction} = useDialogs();
   const {showToast, showError} = useToasts();
   const {data: tiles = [], isLoading, isError, refetch} = useListTrashQuery();
-  const [purgeWorks, purge] = usePurgeWorksMutation();
+  const purgeWorks = usePurgeWorks();
   const restoreWork = useRestoreWork();
 
   async function restoreTile({id, title}: TrashTile): Promise<void> {
@@ -30,23 +29,6 @@ export function Trash(): ReactElement {
         tone: 'success',
         message: formatMessage(messages.restored, {title}),
       });
-    }
-  }
-
-  async function purgeTiles(purgedTiles: TrashTile[]): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: formatMessage(messages.purgeTitle, {
-        count: purgedTiles.length,
-        title: purgedTiles[0].title,
-      }),
-      description: formatMessage(messages.purgeDescription),
-      confirmLabel: formatMessage(messages.purge),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await purgeWorks(purgedTiles.map(({id}) => id))
-        .unwrap()
-        .catch(showError);
     }
   }
 
@@ -76,8 +58,7 @@ export function Trash(): ReactElement {
               <TextButton
                 label={formatMessage(messages.emptyTrash)}
                 color="danger"
-                isDisabled={purge.isLoading}
-                onPress={() => purgeTiles(tiles)}
+                onPress={() => purgeWorks(tiles)}
               />
             )
           }
@@ -89,7 +70,7 @@ export function Trash(): ReactElement {
           <TrashRow
             tile={item}
             onRestore={() => restoreTile(item)}
-            onPurge={() => purgeTiles([item])}
+            onPurge={() => purgeWorks([item])}
           />
         )}
         ListHeaderComponent={

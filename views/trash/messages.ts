@@ -34,5 +34,6 @@ export const messages = {
     defaultMessage:
       'Photos, stages, certificates and other documents are removed too. This can’t be undone.',
   },
+  purging: {id: 'trash.purging', defaultMessage: 'Deleting for good'},
   purge: {id: 'trash.purge', defaultMessage: 'Delete for good'},
 } satisfies MessageTable;
