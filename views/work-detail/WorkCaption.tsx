@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatDimensions} from '../../catalog/captions';
 import type {Work} from '../../catalog/types';
+import {getDefaultTitle} from '../../catalog/works/getDefaultTitle';
 import {StatusChip} from '../../components/StatusChip';
 import {SyncMarker} from '../../components/sync/SyncMarker';
 import {Text} from '../../components/Text';
@@ -9,7 +10,13 @@ import {spacing} from '../../helpers/theme';
 
 /** The work's facts in the order of a gallery label. */
 export function WorkCaption({work}: {work: Work}): ReactElement {
-  const dimensions = formatDimensions(work);
+  // The default title ends in a year of its own.
+  const hasDefaultTitle = work.title === getDefaultTitle(work.createdAt);
+  const lines = [
+    hasDefaultTitle && work.year,
+    work.medium,
+    formatDimensions(work),
+  ].filter(Boolean);
   return (
     <View>
       <View style={styles.artistLine}>
@@ -23,18 +30,13 @@ export function WorkCaption({work}: {work: Work}): ReactElement {
       </View>
       <Text role="heading" variant="workYearLarge" selectable>
         <Text variant="workTitleLarge">{work.title}</Text>
-        {work.year !== null && `, ${work.year}`}
+        {work.year !== null && !hasDefaultTitle && `, ${work.year}`}
       </Text>
-      {work.medium !== '' && (
-        <Text color="textSecondary" selectable>
-          {work.medium}
+      {lines.map((line, index) => (
+        <Text key={index} color="textSecondary" selectable>
+          {line}
         </Text>
-      )}
-      {dimensions !== '' && (
-        <Text color="textSecondary" selectable>
-          {dimensions}
-        </Text>
-      )}
+      ))}
     </View>
   );
 }
