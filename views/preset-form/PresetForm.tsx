@@ -6,7 +6,9 @@ import {getFieldErrors} from '../../catalog/validation';
 import {FormHeader} from '../../components/forms/FormHeader';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextRow} from '../../components/forms/TextRow';
+import {Divider} from '../../components/lists/Divider';
 import {useDialogs} from '../../components/sheets/useDialogs';
+import {Text} from '../../components/Text';
 import {TextButton} from '../../components/TextButton';
 import {useToasts} from '../../components/toasts/useToasts';
 import {CaptionFields} from '../../components/work-fields/CaptionFields';
@@ -100,8 +102,12 @@ export function PresetForm({
         <TextRow
           name="name"
           label={formatMessage(messages.name)}
-          hint={formatMessage(messages.nameHint)}
+          placeholder={formatMessage(messages.nameExample)}
         />
+        <Divider />
+        <Text variant="caption" color="textSecondary">
+          {formatMessage(messages.fieldsHint)}
+        </Text>
         <TextRow name="title" label={formatMessage(fieldMessages.title)} />
         <CaptionFields />
         <StatusField isOptional />

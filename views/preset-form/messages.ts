@@ -4,10 +4,13 @@ export const messages = {
   newTitle: {id: 'presetForm.newTitle', defaultMessage: 'New preset'},
   editTitle: {id: 'presetForm.editTitle', defaultMessage: 'Edit preset'},
   name: {id: 'presetForm.name', defaultMessage: 'Preset name'},
-  nameHint: {
-    id: 'presetForm.nameHint',
-    defaultMessage:
-      'Applying a preset sets only the fields that you fill in below.',
+  nameExample: {
+    id: 'presetForm.nameExample',
+    defaultMessage: 'Such as “Small oils”',
+  },
+  fieldsHint: {
+    id: 'presetForm.fieldsHint',
+    defaultMessage: 'A preset sets only the fields that you fill in.',
   },
   saved: {id: 'presetForm.saved', defaultMessage: 'Preset saved'},
   delete: {id: 'presetForm.delete', defaultMessage: 'Delete preset'},
