@@ -1,4 +1,9 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useDeferredValue,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import {MAX_CONTENT_WIDTH_PT, spacing} from '../../helpers/theme';
@@ -22,6 +27,8 @@ interface ReorderableListProps<Item> {
 }
 
 const MIN_ROW_HEIGHT_PT = 72;
+/** Fills a tablet's display. */
+const INITIAL_ROW_COUNT = 16;
 
 /**
  * The scrolling content of a `Screen` with the `list` layout, with rows that the user orders by
@@ -41,6 +48,11 @@ export function ReorderableList<Item>({
   const [viewportSize, handleViewportLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [rowHeight, setRowHeight] = useState(MIN_ROW_HEIGHT_PT);
+  // The other rows follow in an interruptible render, so a long list does not delay the screen.
+  const mountedCount = Math.max(
+    INITIAL_ROW_COUNT,
+    useDeferredValue(items.length, 0),
+  );
   const keys = items.map(getKey);
   const dragState = useDragState(keys, scrollViewRef, {
     rowHeight,
@@ -65,7 +77,7 @@ export function ReorderableList<Item>({
         {header}
       </View>
       <View style={{height: items.length * rowHeight}}>
-        {items.map((item, index) => (
+        {items.slice(0, mountedCount).map((item, index) => (
           <ReorderableRow
             key={keys[index]}
             itemKey={keys[index]}
