@@ -44,11 +44,6 @@ export const messages = {
     id: 'documents.shareFailed',
     defaultMessage: 'The PDF couldn’t be shared. Try again.',
   },
-  fileUnavailable: {
-    id: 'documents.fileUnavailable',
-    defaultMessage:
-      'This PDF isn’t on this phone. If it was made on another one, turn on sync and connect to the internet.',
-  },
   deleteTitle: {
     id: 'documents.deleteTitle',
     defaultMessage: 'Delete this document?',

@@ -4,7 +4,6 @@ import {
   useDeleteDocumentMutation,
   useShareDocumentMutation,
 } from '../../store/documents';
-import {DocumentFileUnavailableError} from '../../studio/documents/errors';
 import type {SavedDocument} from '../../studio/documents/savedDocuments';
 import {useDialogs} from '../sheets/useDialogs';
 import {useToasts} from '../toasts/useToasts';
@@ -27,13 +26,7 @@ export function useDocumentActions(): DocumentActions {
   async function shareDocument({id}: SavedDocument): Promise<void> {
     const {error} = await startSharing(id);
     if (error) {
-      const isUnavailable = error instanceof DocumentFileUnavailableError;
-      showError(
-        error,
-        formatMessage(
-          isUnavailable ? messages.fileUnavailable : messages.shareFailed,
-        ),
-      );
+      showError(error, formatMessage(messages.shareFailed));
     }
   }
 

@@ -18,7 +18,6 @@ import {
   useGetDocumentQuery,
   useGetDocumentUriQuery,
 } from '../../store/documents';
-import {DocumentFileUnavailableError} from '../../studio/documents/errors';
 import {DocumentPages} from './DocumentPages';
 import {messages} from './messages';
 
@@ -46,10 +45,13 @@ export function DocumentViewer({
   }
 
   function describeFailure(): string {
-    if (error instanceof DocumentFileUnavailableError) {
-      return formatMessage(documentMessages.fileUnavailable);
-    }
-    return describeError(intl, error, formatMessage(messages.damaged));
+    return isDamaged
+      ? formatMessage(messages.damaged)
+      : describeError(
+          intl,
+          error,
+          formatMessage(commonMessages.loadFailedDescription),
+        );
   }
 
   const header = (
