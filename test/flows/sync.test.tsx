@@ -168,6 +168,17 @@ describe('with a library on another device', () => {
     expect(await findText('1 work is on this phone.')).toBeOnTheScreen();
   });
 
+  it('restores from a pasted note, which also names the server', async () => {
+    const recoveryKey = await findRecoveryKey(tablet.engine);
+    phone = await createTestPhone();
+
+    await submitRecoveryKey(
+      `Recto recovery key: ${recoveryKey} (server: ${server.url})`,
+    );
+
+    expect(await findText('1 work is on this phone.')).toBeOnTheScreen();
+  });
+
   it('renumbers the local work after a restore brings the same inventory number', async () => {
     const {work} = await addWork(phone.catalog, {inventoryNumber: 'A-1'});
     await restoreLibrary();
@@ -200,7 +211,7 @@ describe('with a library on another device', () => {
 
   it('removes a device and asks to save the new key', async () => {
     await restoreLibrary();
-    await pressControl('Done');
+    await pressControl('Close');
     await pressControl('Recovery key and devices');
 
     await pressControl('Remove Test phone');

@@ -3,13 +3,13 @@ import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {FormHeader} from '../../components/forms/FormHeader';
-import {TextField} from '../../components/forms/TextField';
-import {Screen} from '../../components/Screen';
+import {FormScreen} from '../../components/forms/FormScreen';
 import {ServerAddressField} from '../../components/sync/ServerAddressField';
 import {Text} from '../../components/Text';
 import {TextButton} from '../../components/TextButton';
 import {KeyScanner} from './KeyScanner';
 import {messages} from './messages';
+import {RecoveryKeyField} from './RecoveryKeyField';
 import {useConnectionForm} from './useConnectionForm';
 
 interface ConnectionFormProps {
@@ -40,7 +40,7 @@ export function ConnectionForm({
   }
   return (
     <FormikProvider value={form}>
-      <Screen
+      <FormScreen
         header={
           <FormHeader
             title={formatMessage(messages[`${purpose}Title`])}
@@ -50,18 +50,7 @@ export function ConnectionForm({
         <Text color="textSecondary">
           {formatMessage(messages[`${purpose}Description`])}
         </Text>
-        <TextField
-          name="recoveryKey"
-          label={formatMessage(messages.recoveryKey)}
-          hint={formatMessage(messages.keyHint)}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          multiline
-          submitBehavior="blurAndSubmit"
-          enterKeyHint="done"
-          onSubmitEditing={form.submitForm}
-        />
+        <RecoveryKeyField />
         <Button
           icon="scan"
           variant="secondary"
@@ -76,7 +65,7 @@ export function ConnectionForm({
             onPress={startNewCopy}
           />
         )}
-      </Screen>
+      </FormScreen>
     </FormikProvider>
   );
 }

@@ -25,6 +25,10 @@ export const messages = {
     id: 'restoreLibrary.recoveryKey',
     defaultMessage: 'Recovery key',
   },
+  keyPlaceholder: {
+    id: 'restoreLibrary.keyPlaceholder',
+    defaultMessage: 'Type the key, or paste the note you saved',
+  },
   keyHint: {
     id: 'restoreLibrary.keyHint',
     defaultMessage: '30 letters and numbers, with or without dashes.',
@@ -96,25 +100,6 @@ export const messages = {
     id: 'restoreLibrary.restoringDescription',
     defaultMessage: 'This continues as long as Recto is open.',
   },
-  restoredTitle: {
-    id: 'restoreLibrary.restoredTitle',
-    defaultMessage: 'Your library is back',
-  },
-  restoredDescription: {
-    id: 'restoreLibrary.restoredDescription',
-    defaultMessage:
-      '{count, plural, one {# work is} other {# works are}} on this phone.',
-  },
-  duplicates: {
-    id: 'restoreLibrary.duplicates',
-    defaultMessage:
-      '{count, plural, one {# inventory number is} other {# inventory numbers are}} used twice',
-  },
-  duplicatesDescription: {
-    id: 'restoreLibrary.duplicatesDescription',
-    defaultMessage: 'Nothing is renumbered until you agree.',
-  },
-  review: {id: 'restoreLibrary.review', defaultMessage: 'Review'},
   keepUsingApp: {
     id: 'restoreLibrary.keepUsingApp',
     defaultMessage: 'Keep using Recto',
