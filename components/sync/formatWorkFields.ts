@@ -1,6 +1,7 @@
 import type {IntlShape} from 'react-intl';
 import {formatEnteredDimensions} from '../../catalog/captions';
 import type {WorkFields} from '../../catalog/types';
+import {formatPrice} from '../../catalog/works/formatPrice';
 import {statusMessages} from '../../i18n/workMessages';
 import {fieldMessages} from '../work-fields/messages';
 import {messages} from './messages';
@@ -31,18 +32,16 @@ interface FormattedField {
 
 /** Returns every field that the user edits, always in the same order. */
 export function formatWorkFields(
-  {formatMessage, formatNumber}: IntlShape,
+  {formatMessage}: IntlShape,
   work: WorkFields,
 ): FormattedField[] {
-  const {price, currency} = work;
   const texts: Record<(typeof FIELD_NAMES)[number], string> = {
     ...work,
     year: String(work.year ?? ''),
     dimensions: formatEnteredDimensions(work),
     status: formatMessage(statusMessages[work.status]),
     inventoryNumber: work.inventoryNumber ?? '',
-    price:
-      price === null ? '' : formatNumber(price, {style: 'currency', currency}),
+    price: formatPrice(work),
     tags: work.tags.join(', '),
   };
   return FIELD_NAMES.map(name => ({

@@ -9,10 +9,11 @@ import {ScreenList} from '../../components/lists/ScreenList';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {EmptyState} from '../../components/states/EmptyState';
-import {WorkSummary} from '../../components/sync/WorkSummary';
 import {useToasts} from '../../components/toasts/useToasts';
 import {Touchable} from '../../components/Touchable';
+import {WorkSummary} from '../../components/works/WorkSummary';
 import {spacing} from '../../helpers/theme';
+import {commonMessages} from '../../i18n/commonMessages';
 import type {RouteParams} from '../../navigation/routes';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useRenumberWorksMutation} from '../../store/sync';
@@ -59,7 +60,8 @@ export function RenumberingList({
         aria-checked={isKept}
         onPress={() => keepNumber(tile.id)}>
         <WorkSummary
-          tile={tile}
+          image={tile.thumbnail}
+          title={tile.title}
           description={formatMessage(
             isKept ? messages.keeps : messages.becomes,
             {inventoryNumber},
@@ -75,8 +77,12 @@ export function RenumberingList({
       <Screen>
         <EmptyState
           title={formatMessage(messages.emptyTitle)}
-          description={formatMessage(messages.emptyDescription)}
-        />
+          description={formatMessage(messages.emptyDescription)}>
+          <Button
+            label={formatMessage(commonMessages.done)}
+            onPress={closeScreen}
+          />
+        </EmptyState>
       </Screen>
     );
   }

@@ -49,7 +49,7 @@ export const messages = {
   },
   devicesFootnote: {
     id: 'recoveryKey.devicesFootnote',
-    defaultMessage: 'To add a device, choose Restore my library on it.',
+    defaultMessage: 'To add a device, choose “Restore my library” on it.',
   },
   thisDevice: {id: 'recoveryKey.thisDevice', defaultMessage: 'This device'},
   lastSeen: {

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {ListGroup} from '../../components/lists/ListGroup';
 import {ListRow} from '../../components/lists/ListRow';
@@ -8,8 +9,9 @@ import {ScreenTitle} from '../../components/ScreenTitle';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
 import {Skeleton} from '../../components/states/Skeleton';
-import {WorkSummary} from '../../components/sync/WorkSummary';
 import {Touchable} from '../../components/Touchable';
+import {WorkSummary} from '../../components/works/WorkSummary';
+import {commonMessages} from '../../i18n/commonMessages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useGetSyncReviewQuery} from '../../store/sync';
 import {countReviewItems} from '../../sync/review/getSyncReview';
@@ -21,7 +23,7 @@ const MAX_ROW_COUNT = 50;
 
 export function SyncReview(): ReactElement {
   const {formatMessage} = useIntl();
-  const {openScreen} = useNavigation();
+  const {closeScreen, openScreen} = useNavigation();
   const {data: review, isError, refetch} = useGetSyncReviewQuery();
 
   if (!review) {
@@ -40,8 +42,12 @@ export function SyncReview(): ReactElement {
       <Screen>
         <EmptyState
           title={formatMessage(messages.emptyTitle)}
-          description={formatMessage(messages.emptyDescription)}
-        />
+          description={formatMessage(messages.emptyDescription)}>
+          <Button
+            label={formatMessage(commonMessages.done)}
+            onPress={closeScreen}
+          />
+        </EmptyState>
       </Screen>
     );
   }
@@ -60,8 +66,9 @@ export function SyncReview(): ReactElement {
               aria-label={tile.title}
               onPress={() => openScreen('ConflictReview', {workId: tile.id})}>
               <WorkSummary
-                tile={tile}
-                description={tile.inventoryNumber}
+                image={tile.thumbnail}
+                title={tile.title}
+                details={[tile.inventoryNumber]}
                 trailing={<Icon name="next" size={16} color="textSecondary" />}
               />
             </Touchable>

@@ -80,7 +80,7 @@ async function showConflicts(
   await session.saveScreenshot('sync-review', 'content');
   await session.pressControl(/used twice/);
   await session.saveScreenshot('duplicate-numbers', 'content');
-  await session.pressControl('Renumber 1 work');
+  await session.pressControl('Back');
   await session.pressControl('Evening Study');
   await session.saveScreenshot('conflict-review', 'content');
   await session.pressBackButton();
@@ -93,6 +93,22 @@ async function showConflicts(
   await session.pressControl(/^Evening Study/);
   await session.saveScreenshot('work-detail', 'conflict');
   await session.pressControl('Back');
+
+  await session.openSection('Settings');
+  await session.pressControl(/^Needs your review/);
+  await session.pressControl(/used twice/);
+  await session.pressControl('Renumber 1 work');
+  await session.pressControl(/^Dismiss Collection/);
+  await session.screen
+    .getByText('1 work renumbered')
+    .waitFor({state: 'hidden'});
+  await session.pressControl('Evening Study');
+  await session.pressControl('Keep current');
+  await session.waitForText('Nothing to review');
+  await session.saveScreenshot('sync-review', 'empty');
+  await session.pressControl('Done');
+  await session.pressControl('Open menu');
+  await session.pressControl(/^Library/);
 }
 
 async function showReconnection(
@@ -141,6 +157,11 @@ export async function showSync(session: ScreenshotSession): Promise<void> {
     await session.pressControl(/^Save your recovery key/);
     await session.waitForText('This device');
     await session.saveScreenshot('recovery-key', 'content');
+    await session.pressControl('I’ve saved it');
+    await session.saveScreenshot('recovery-key', 'saved');
+    await session.pressControl('Remove Test phone');
+    await session.saveScreenshot('recovery-key', 'remove-device');
+    await session.pressControl('Cancel');
     await session.pressControl('Delete cloud copy');
     await session.saveScreenshot('recovery-key', 'delete');
     await session.pressControl('Cancel');
