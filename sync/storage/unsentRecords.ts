@@ -1,6 +1,7 @@
 import type {SqlExecutor} from '../../catalog/database/openDatabase';
 import {selectRecords} from '../../catalog/records/readRecords';
 import {RECORD_DEFINITIONS} from '../../catalog/records/recordTypes';
+import {CHILD_TYPES} from '../../catalog/trash/purge';
 import type {SqlValue} from '../../services/SqlConnection';
 import {MAX_PUSH_RECORD_COUNT} from '../protocol/limits';
 import {
@@ -12,8 +13,6 @@ import {getUploadPaths, toPushedRecord} from '../recordConversion';
 import {updateCheckpoint} from './checkpoint';
 import {CONFLICTS_TABLE, selectConflictRecords} from './conflictRecords';
 
-const UNSENT_CONDITION = "syncState != 'synced'";
-
 export interface OutgoingRecord {
   record: PushedRecord;
   uploadPaths: string[];
@@ -21,6 +20,14 @@ export interface OutgoingRecord {
 
 function getTable(type: RecordType): string {
   return type === 'conflict' ? CONFLICTS_TABLE : RECORD_DEFINITIONS[type].table;
+}
+
+/** A purged work's children wait for the answer to its tombstone, so that a deleted photo is never uploaded. */
+function getUnsentCondition(type: RecordType): string {
+  const condition = "syncState != 'synced'";
+  return CHILD_TYPES.some(childType => childType === type)
+    ? `${condition} AND NOT EXISTS (SELECT 1 FROM works WHERE works.id = workId AND works.purged = 1)`
+    : condition;
 }
 
 async function selectOutgoingRecords(
@@ -53,7 +60,7 @@ export function listUnsentRecords(
   return selectOutgoingRecords(
     executor,
     type,
-    `${UNSENT_CONDITION} AND id > ? ORDER BY id LIMIT ${MAX_PUSH_RECORD_COUNT}`,
+    `${getUnsentCondition(type)} AND id > ? ORDER BY id LIMIT ${MAX_PUSH_RECORD_COUNT}`,
     [afterId],
   );
 }
@@ -63,7 +70,7 @@ export async function countUnsentRecords(
 ): Promise<number> {
   const counts = RECORD_TYPES.map(
     type =>
-      `(SELECT count(*) FROM ${getTable(type)} WHERE ${UNSENT_CONDITION})`,
+      `(SELECT count(*) FROM ${getTable(type)} WHERE ${getUnsentCondition(type)})`,
   );
   const [{recordCount}] = await executor.selectRows<{recordCount: number}>(
     `SELECT ${counts.join(' + ')} AS recordCount`,
