@@ -1,3 +1,4 @@
+import {listRemotePaths} from '../catalog/files/listRemotePaths';
 import {listWorkIds} from '../catalog/library/listWorks';
 import {
   connectLibrary,
@@ -9,7 +10,6 @@ import {
   type LibraryAddress,
   type LibraryDevice,
 } from '../sync/cloudLibrary';
-import {listRemotePaths} from '../sync/cycle/downloadFiles';
 import {renumberWorks} from '../sync/review/duplicateNumbers';
 import {getSyncReview, type SyncReview} from '../sync/review/getSyncReview';
 import {

@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import type {RemoteLibrary} from '../catalog/Catalog';
+import {listRemotePaths} from '../catalog/files/listRemotePaths';
 import type {SyncDependencies} from './SyncDependencies';
 import {
   INITIAL_SYNC_STATUS,
@@ -7,7 +8,7 @@ import {
   readStoredStatus,
 } from './SyncStatus';
 import {FileState, type SyncSession} from './cycle/SyncSession';
-import {downloadFile, listRemotePaths} from './cycle/downloadFiles';
+import {downloadFile} from './cycle/downloadFiles';
 import {retryInvalidRecords} from './cycle/pullChanges';
 import {runSyncCycle} from './cycle/runSyncCycle';
 import {OfflineError, SyncDisabledError, classifyProblem} from './errors';

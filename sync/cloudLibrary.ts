@@ -1,6 +1,6 @@
+import {listRemotePaths} from '../catalog/files/listRemotePaths';
 import {getFileHash} from '../catalog/files/paths';
 import type {SyncEngine} from './SyncEngine';
-import {listRemotePaths} from './cycle/downloadFiles';
 import {pullChanges} from './cycle/pullChanges';
 import {RemoteFilesError, hasStatusCode} from './errors';
 import {formatRecoveryKey} from './protocol/recoveryKey';

@@ -3,7 +3,7 @@ import {JSON_LIST} from '../database/columns';
 import {runTransaction, type Transaction} from '../database/runTransaction';
 import {deleteUnreferencedFiles} from '../files/deleteUnreferencedFiles';
 import {selectData, selectRecords} from '../records/readRecords';
-import {getFilePaths} from '../records/recordTypes';
+import {getFilePaths, RECORD_DEFINITIONS} from '../records/recordTypes';
 import {getUnsentState, purgeRecords, putRecord} from '../records/writeRecords';
 import {listTrash} from './trash';
 
@@ -41,8 +41,7 @@ async function deleteLocalChildren(
   ];
 }
 
-/** Returns the children's file paths, to pass to `deleteUnreferencedFiles` after the commit. */
-export async function purgeWorkChildren(
+async function purgeWorkChildren(
   transaction: Transaction,
   workId: string,
 ): Promise<string[]> {
@@ -61,13 +60,21 @@ export async function purgeWorkChildren(
   return paths;
 }
 
-async function purgeChildrenOfPurgedWorks(
+/**
+ * `condition` selects among the works' tombstones.
+ * Returns the children's file paths, to pass to `deleteUnreferencedFiles` after the commit.
+ */
+export async function purgeChildrenOfPurgedWorks(
   transaction: Transaction,
+  condition = 'TRUE',
 ): Promise<string[]> {
+  const childConditions = CHILD_TYPES.map(
+    type =>
+      `EXISTS (SELECT 1 FROM ${RECORD_DEFINITIONS[type].table} WHERE workId = works.id)`,
+  );
   // `deleted` is NULL only in a tombstone and, unlike `purged`, has an index.
   const purgedWorks = await transaction.selectRows<{id: string}>(
-    `SELECT id FROM works WHERE deleted IS NULL
-     AND EXISTS (SELECT 1 FROM image_versions WHERE workId = works.id)`,
+    `SELECT id FROM works WHERE deleted IS NULL AND ${condition} AND (${childConditions.join(' OR ')})`,
   );
   const paths: string[] = [];
   for (const {id} of purgedWorks) {

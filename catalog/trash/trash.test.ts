@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+import {addCertificate} from '../../test/addCertificate';
 import {
   addPendingCapture,
   addWork,
@@ -8,6 +9,7 @@ import {countWorks} from '../library/listWorks';
 import {cleanUpCatalog, getStorageUsage} from '../maintenance';
 import {selectRecords} from '../records/readRecords';
 import {findWorkDetails} from '../works/workDetails';
+import {countTrash} from './countTrash';
 import {purgeWorks} from './purge';
 import {listTrash, restoreWorks, trashWorks} from './trash';
 
@@ -31,6 +33,12 @@ function setSyncEnabled(isEnabled: boolean) {
 
 it('hides a work in the trash from the library', async () => {
   expect(await countWorks(catalog)).toBe(0);
+});
+
+it('counts only the works in the trash', async () => {
+  await addWork(catalog);
+
+  expect(await countTrash(catalog)).toBe(1);
 });
 
 it('returns a restored work to the library', async () => {
@@ -86,6 +94,16 @@ it('removes a work and its files after 30 days', async () => {
 
   expect(await findWorkDetails(catalog, workIds[0])).toBeNull();
   expect(await getStorageUsage(catalog)).toMatchObject({usedBytes: 0});
+});
+
+it('purges the certificate of a work whose images sync has not delivered', async () => {
+  const {work} = await findWorkDetails(catalog, workIds[0]);
+  const {pdfPath} = await addCertificate(catalog, work);
+  await catalog.database.runStatement('DELETE FROM image_versions');
+
+  await purgeWorks(catalog, workIds);
+
+  expect(await catalog.files.hasFile(pdfPath)).toBe(false);
 });
 
 it('does not purge a work outside the trash', async () => {

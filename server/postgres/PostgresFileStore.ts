@@ -5,7 +5,7 @@ import {pipeline} from 'node:stream/promises';
 import type {FileStore} from '../SyncStore';
 import {assertWithinQuota} from '../quota';
 import type {FileVolume} from './FileVolume';
-import {type Database, withLibraryLock} from './database';
+import {type Database, runWithLibraryLock} from './database';
 
 export class PostgresFileStore implements FileStore {
   constructor(
@@ -55,7 +55,7 @@ export class PostgresFileStore implements FileStore {
     uploadPath: string,
     sizeBytes: number,
   ): Promise<void> {
-    return withLibraryLock(
+    return runWithLibraryLock(
       this.database,
       libraryId,
       async (transaction, library) => {

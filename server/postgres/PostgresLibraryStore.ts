@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Device} from '../../sync/protocol/types';
 import type {Caller, LibraryStore} from '../SyncStore';
 import type {FileVolume} from './FileVolume';
-import {type Database, withLibraryLock} from './database';
+import {type Database, runWithLibraryLock} from './database';
 
 /** Keeps most requests from writing to the devices table. */
 const LAST_SEEN_RESOLUTION_MS = 60_000;
@@ -47,7 +47,7 @@ export class PostgresLibraryStore implements LibraryStore {
     {libraryId, deviceId}: Caller,
     recoveryKeyHash: string,
   ): Promise<void> {
-    return withLibraryLock(this.database, libraryId, async transaction => {
+    return runWithLibraryLock(this.database, libraryId, async transaction => {
       await transaction
         .updateTable('libraries')
         .set({recovery_key_hash: recoveryKeyHash})

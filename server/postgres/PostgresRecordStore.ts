@@ -11,7 +11,7 @@ import {PushPlan, type RecordWrite} from '../PushPlan';
 import type {Caller, RecordStore} from '../SyncStore';
 import {assertWithinQuota} from '../quota';
 import {findFileHashes, restartRetention} from './PostgresFileStore';
-import {type Database, type RecordRow, withLibraryLock} from './database';
+import {type Database, type RecordRow, runWithLibraryLock} from './database';
 
 /** A page ends with the record that reaches this much data, which bounds its memory. */
 const PAGE_DATA_BYTES = 8 * 1024 * 1024;
@@ -37,7 +37,7 @@ export class PostgresRecordStore implements RecordStore {
     {libraryId, deviceId}: Caller,
     records: PushedRecord[],
   ): Promise<PushResponse> {
-    return withLibraryLock(
+    return runWithLibraryLock(
       this.database,
       libraryId,
       async (transaction, library) => {

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {FileVolume} from './FileVolume';
-import {type Database, withLibraryLock} from './database';
+import {type Database, runWithLibraryLock} from './database';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FILE_RETENTION_MS = 30 * DAY_MS;
@@ -35,33 +35,37 @@ function deleteExpiredRows(
   libraryId: string,
   cutoff: Date,
 ): Promise<void> {
-  return withLibraryLock(database, libraryId, async (transaction, library) => {
-    const referencedHashes = transaction
-      .selectFrom('records')
-      .select(sql<string>`unnest(file_hashes)`.as('sha256'))
-      .where('library_id', '=', libraryId);
-    const expiredHashes = transaction
-      .selectFrom('files')
-      .select('sha256')
-      .where('library_id', '=', libraryId)
-      .where('released_at', '<', cutoff)
-      .except(referencedHashes);
-    const deletedRows = await transaction
-      .deleteFrom('files')
-      .where('library_id', '=', libraryId)
-      .where('sha256', 'in', expiredHashes)
-      .returning('size_bytes')
-      .execute();
-    const freedBytes = deletedRows.reduce(
-      (sum, row) => sum + row.size_bytes,
-      0,
-    );
-    await transaction
-      .updateTable('libraries')
-      .set({used_bytes: library.used_bytes - freedBytes})
-      .where('id', '=', libraryId)
-      .execute();
-  });
+  return runWithLibraryLock(
+    database,
+    libraryId,
+    async (transaction, library) => {
+      const referencedHashes = transaction
+        .selectFrom('records')
+        .select(sql<string>`unnest(file_hashes)`.as('sha256'))
+        .where('library_id', '=', libraryId);
+      const expiredHashes = transaction
+        .selectFrom('files')
+        .select('sha256')
+        .where('library_id', '=', libraryId)
+        .where('released_at', '<', cutoff)
+        .except(referencedHashes);
+      const deletedRows = await transaction
+        .deleteFrom('files')
+        .where('library_id', '=', libraryId)
+        .where('sha256', 'in', expiredHashes)
+        .returning('size_bytes')
+        .execute();
+      const freedBytes = deletedRows.reduce(
+        (sum, row) => sum + row.size_bytes,
+        0,
+      );
+      await transaction
+        .updateTable('libraries')
+        .set({used_bytes: library.used_bytes - freedBytes})
+        .where('id', '=', libraryId)
+        .execute();
+    },
+  );
 }
 
 async function deleteUnlistedFiles(
@@ -71,7 +75,7 @@ async function deleteUnlistedFiles(
   cutoff: Date,
 ): Promise<void> {
   const candidateHashes = await volume.listHashes(libraryId, cutoff);
-  await withLibraryLock(database, libraryId, async transaction => {
+  await runWithLibraryLock(database, libraryId, async transaction => {
     const rows = await transaction
       .selectFrom('files')
       .select('sha256')

@@ -90,7 +90,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
 }
 
 /** Runs `operation` in a transaction that excludes every other writer of the library, on any instance. */
-export function withLibraryLock<Result>(
+export function runWithLibraryLock<Result>(
   database: Database,
   libraryId: string,
   operation: (

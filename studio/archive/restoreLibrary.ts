@@ -2,6 +2,7 @@ import type {Catalog} from '../../catalog/Catalog';
 import {renameDuplicateCollections} from '../../catalog/collections/renameDuplicateCollections';
 import {runTransaction} from '../../catalog/database/runTransaction';
 import {runInTemporaryDirectory} from '../../catalog/files/commitFiles';
+import {listRemotePaths} from '../../catalog/files/listRemotePaths';
 import {RAW_PATH_PATTERN} from '../../catalog/files/paths';
 import {getFilePaths, type RecordType} from '../../catalog/records/recordTypes';
 import {
@@ -12,7 +13,6 @@ import {
 import type {Archiver} from '../../services/Archiver';
 import type {FileStorage} from '../../services/FileStorage';
 import type {TaskControl} from '../../services/task';
-import {listRemotePaths} from '../../sync/cycle/downloadFiles';
 import {planRestore, type RecordChange} from './planRestore';
 import {unpackArchive, type UnpackedArchive} from './unpackArchive';
 

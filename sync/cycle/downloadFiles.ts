@@ -2,40 +2,15 @@ import type {Catalog} from '../../catalog/Catalog';
 import {StorageFullError} from '../../catalog/errors';
 import {runInTemporaryDirectory} from '../../catalog/files/commitFiles';
 import {detectFullStorage} from '../../catalog/files/detectFullStorage';
+import {
+  listRemotePaths,
+  type FileKind,
+} from '../../catalog/files/listRemotePaths';
 import {getFileHash} from '../../catalog/files/paths';
 import {isStorageLow} from '../../catalog/maintenance';
 import {DigestMismatchError, hasStatusCode} from '../errors';
 import type {SyncTransport} from '../transport/SyncTransport';
 import type {SyncSession} from './SyncSession';
-
-type FileKind = 'thumbnails' | 'originals';
-
-function getVersionPathsSql(column: string): string {
-  return `SELECT ${column} AS path, createdAt FROM image_versions WHERE purged = 0 AND conflictingWork IS NULL`;
-}
-
-/** A certificate's PDF counts as an original, because it cannot be rendered again. */
-const PATHS_SQL: Record<FileKind, string> = {
-  thumbnails: getVersionPathsSql('thumbPath'),
-  originals: `${getVersionPathsSql('rawPath')} UNION ALL SELECT pdfPath, issuedAt FROM certificates WHERE purged = 0`,
-};
-
-/** Returns the paths that records refer to and the device lacks, the newest first. */
-export async function listRemotePaths(
-  {database, files}: Catalog,
-  kind: FileKind,
-): Promise<string[]> {
-  const rows = await database.selectRows<{path: string}>(
-    `${PATHS_SQL[kind]} ORDER BY createdAt DESC`,
-  );
-  const remotePaths: string[] = [];
-  for (const path of new Set(rows.map(row => row.path))) {
-    if (!(await files.hasFile(path))) {
-      remotePaths.push(path);
-    }
-  }
-  return remotePaths;
-}
 
 /** The file reaches `path` only when it is complete and has the digest that `path` names. */
 export function downloadFile(

@@ -1,9 +1,8 @@
 import {renameDuplicateCollections} from '../../catalog/collections/renameDuplicateCollections';
 import type {Transaction} from '../../catalog/database/runTransaction';
 import {selectData} from '../../catalog/records/readRecords';
-import {RECORD_DEFINITIONS} from '../../catalog/records/recordTypes';
 import {putRecord} from '../../catalog/records/writeRecords';
-import {CHILD_TYPES, purgeWorkChildren} from '../../catalog/trash/purge';
+import {purgeChildrenOfPurgedWorks} from '../../catalog/trash/purge';
 import type {WorkData} from '../../catalog/types';
 import type {SyncRecord} from '../protocol/types';
 import {parseLosingRecord} from '../recordConversion';
@@ -17,28 +16,17 @@ import {commitChanges} from './commitChanges';
 /** Applies the rules that span several records. It needs a complete pull, since records arrive in any order. */
 export function reconcileCatalog(session: SyncSession): Promise<void> {
   return commitChanges(session, async (transaction, releasedPaths) => {
-    for (const workId of await listPurgedWorksWithChildren(transaction)) {
-      releasedPaths.push(...(await purgeWorkChildren(transaction, workId)));
-    }
+    releasedPaths.push(
+      ...(await purgeChildrenOfPurgedWorks(
+        transaction,
+        "syncState = 'synced'",
+      )),
+    );
     await renameDuplicateCollections(transaction);
     for (const conflict of await selectConflictsWithoutCopy(transaction)) {
       await reconcileConflict(transaction, conflict);
     }
   });
-}
-
-async function listPurgedWorksWithChildren(
-  transaction: Transaction,
-): Promise<string[]> {
-  const childConditions = CHILD_TYPES.map(
-    type =>
-      `EXISTS (SELECT 1 FROM ${RECORD_DEFINITIONS[type].table} WHERE workId = works.id)`,
-  );
-  // `deleted` is NULL only in a tombstone and, unlike `purged`, has an index.
-  const rows = await transaction.selectRows<{id: string}>(
-    `SELECT id FROM works WHERE deleted IS NULL AND syncState = 'synced' AND (${childConditions.join(' OR ')})`,
-  );
-  return rows.map(row => row.id);
 }
 
 async function reconcileConflict(

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {
   createCollection,
   deleteCollection,
@@ -5,16 +6,14 @@ import {
   renameCollection,
 } from '../../catalog/collections/collections';
 import {runTransaction} from '../../catalog/database/runTransaction';
-import {commitFiles} from '../../catalog/files/commitFiles';
-import {getCertificatePath} from '../../catalog/files/paths';
 import {recorrectVersion} from '../../catalog/images/recorrect';
-import {parseRecordData} from '../../catalog/records/recordSchemas';
 import {purgeRecords, saveRecord} from '../../catalog/records/writeRecords';
 import {deleteStage, updateStage} from '../../catalog/stages/editStages';
 import {purgeWorks} from '../../catalog/trash/purge';
 import {restoreWorks, trashWorks} from '../../catalog/trash/trash';
 import {editWorks} from '../../catalog/works/editWorks';
 import {findWorkDetails} from '../../catalog/works/workDetails';
+import {addCertificate} from '../../test/addCertificate';
 import {addStage, addWork} from '../../test/createTestCatalog';
 import {
   createDevicePair,
@@ -26,8 +25,6 @@ import {renumberWorks} from '../review/duplicateNumbers';
 import {getSyncReview} from '../review/getSyncReview';
 import {resolveConflict} from '../review/resolveConflict';
 import {markAllUnsent} from '../storage/unsentRecords';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let phone;
 let tablet;
@@ -48,29 +45,13 @@ beforeEach(async () => {
     workIds: [workId],
     addedCollectionIds: [collectionId],
   });
-  await commitFiles(
-    phone,
-    [{bytes: Buffer.from('%PDF'), getPath: getCertificatePath}],
-    async (transaction, [pdfPath]) => {
-      const certificate = {
-        id: 'c1',
-        workId,
-        serial: 'COA-2024-c1',
-        issuedAt: transaction.now,
-        pdfPath,
-        facts: work,
-      };
-      await saveRecord(
-        transaction,
-        'certificate',
-        parseRecordData('certificate', certificate),
-      );
-      await saveRecord(transaction, 'preset', {
-        id: 'p1',
-        name: 'Oils',
-        fields: {medium: 'Oil'},
-      });
-    },
+  await addCertificate(phone, work);
+  await runTransaction(phone, transaction =>
+    saveRecord(transaction, 'preset', {
+      id: 'p1',
+      name: 'Oils',
+      fields: {medium: 'Oil'},
+    }),
   );
   await runCycles(phone, tablet);
 });
@@ -175,7 +156,7 @@ describe('deletions', () => {
       await trashWorks(phone, [workId]);
       await runCycles(phone, tablet);
       await restoreWorks(tablet, {workIds: [workId]});
-      phone.clock.advance(30 * DAY_MS);
+      phone.clock.advance(30 * millisecondsInDay);
       phone.settings.isEnabled = isEnabled;
       await purgeWorks(phone, [workId]);
       phone.settings.isEnabled = true;
@@ -196,7 +177,7 @@ describe('deletions', () => {
     'restores a purged work from a device with a pending change to %s',
     async (_name, changeCatalog) => {
       await changeCatalog();
-      phone.clock.advance(DAY_MS);
+      phone.clock.advance(millisecondsInDay);
       await trashAndPurgeWork();
       await runCycles(phone, phone);
 
@@ -210,7 +191,7 @@ describe('deletions', () => {
 describe('edits of one work with clocks a day apart', () => {
   let conflictId;
   beforeEach(async () => {
-    tablet.clock.advance(DAY_MS);
+    tablet.clock.advance(millisecondsInDay);
     await editWork(tablet, {title: 'From the tablet'});
     await editWork(phone, {title: 'From the phone'});
     await runCycles(phone, tablet, phone);
@@ -246,7 +227,7 @@ describe('edits of one work with clocks a day apart', () => {
 
 describe('other conflicts', () => {
   it('lists the losing name of a collection', async () => {
-    tablet.clock.advance(DAY_MS);
+    tablet.clock.advance(millisecondsInDay);
     await renameCollection(phone, {collectionId, name: 'Shore'});
     await renameCollection(tablet, {collectionId, name: 'Sea'});
 
