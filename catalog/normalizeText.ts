@@ -19,14 +19,17 @@ const REPLACED_CHARACTERS = new RegExp(
 );
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 /** Soft hyphens, zero-width spaces and direction marks arrive with pasted text. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]/gu;
-/** SQLite's bindings end a string at NUL, and UTF-8 cannot encode a lone surrogate. */
-const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/gu;
+export const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
+/** It has no `u` flag, because Babel's translation of that also matches the character before a lone surrogate. */
+const SURROGATE_PAIR_OR_UNSTORABLE =
+  /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 const LEADING_PUNCTUATION = /^["'«„([¿¡.\s]+/;
 const SORTED_NUMBER_DIGITS = 10;
 
+/** SQLite's bindings end a string at NUL, and UTF-8 cannot encode a lone surrogate. */
 export function removeUnstorableCharacters(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '');
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, '$1');
 }
 
 /** Removes differences in case, white space, invisible characters, and the style of quotes and dashes. */

@@ -62,7 +62,8 @@ describe('editing', () => {
 
   it.each([
     ['a NUL character', 'Blue\0 Hour', 'Blue Hour'],
-    ['half of an emoji', `${'x'.repeat(199)}\ud83c`, 'x'.repeat(199)],
+    ['a lone low surrogate', 'Blue\udf0a 🌊', 'Blue 🌊'],
+    ['a lone high surrogate', `${'x'.repeat(199)}\ud83c`, 'x'.repeat(199)],
   ])('keeps the rest of a title with %s', async (_name, title, expected) => {
     const workIds = await addWorks({title});
 

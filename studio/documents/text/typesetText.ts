@@ -1,4 +1,5 @@
 import {collectGraphemes} from 'unicode-segmenter/grapheme';
+import {INVISIBLE_CHARACTERS} from '../../../catalog/normalizeText';
 import {breakLines, type TextRange} from './breakLines';
 import {isRightToLeftParagraph} from './direction';
 import type {TextShaper} from './TextShaper';
@@ -24,15 +25,15 @@ interface LineContent {
 
 const LINE_SEPARATOR_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
-/** Control characters, soft hyphens, zero-width spaces and direction marks arrive with pasted text. */
-const INVISIBLE_PATTERN =
-  /[^\n -~\u00a0-\uffff]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
+/** All except the line feed. */
+const CONTROL_CHARACTER_PATTERN = /[^\n -~\u00a0-\uffff]/g;
 
 function normalizeText(text: string): string {
   return text
     .replace(LINE_SEPARATOR_PATTERN, '\n')
     .replace(/\t/g, ' ')
-    .replace(INVISIBLE_PATTERN, '')
+    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFC');
 }
 
