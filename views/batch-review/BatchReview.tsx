@@ -6,7 +6,6 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
-import {Skeleton} from '../../components/states/Skeleton';
 import {TextButton} from '../../components/TextButton';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {RouteParams} from '../../navigation/routes';
@@ -15,6 +14,7 @@ import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useListPendingCapturesQuery} from '../../store/pendingCaptures';
 import {CaptureGrid} from './CaptureGrid';
+import {GridSkeleton} from './GridSkeleton';
 import {messages} from './messages';
 import {useBatchActions} from './useBatchActions';
 
@@ -43,7 +43,7 @@ export function BatchReview({
       return <ErrorState onRetry={refetch} />;
     }
     if (isLoading || isSaving) {
-      return <Skeleton heights={[56, 200, 200]} />;
+      return <GridSkeleton />;
     }
     return (
       <EmptyState

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH_PT,
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingBottom: spacing.sm,
   },
   actions: {alignSelf: 'center', maxWidth: '100%'},

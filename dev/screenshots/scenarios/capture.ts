@@ -31,7 +31,7 @@ export async function showGuidance(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Capture settings');
   await session.saveScreenshot('capture', 'settings');
   await session.pressControl('Histogram');
-  await session.controls.getByText('Android back button').click();
+  await session.pressBackButton();
   await session.waitForText('Reduce reflections');
   await session.saveScreenshot('capture', 'glare');
 
@@ -53,7 +53,7 @@ export async function showGuidance(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Auto-capture');
   await session.pressControl('Capture settings');
   await session.pressControl('Grid');
-  await session.controls.getByText('Android back button').click();
+  await session.pressBackButton();
   await setControls(session, {Distance: 2.6});
   await session.waitForText('Move closer');
   await session.saveScreenshot('capture', 'small-work');

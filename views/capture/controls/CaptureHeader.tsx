@@ -42,7 +42,6 @@ export function CaptureHeader({
           onChange={onModeChange}
         />
       )}
-
       <Chip
         role="switch"
         label={formatMessage(autoCapture ? messages.autoOn : messages.autoOff)}

@@ -2,22 +2,15 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {fixedColors} from '../../../helpers/theme';
-import {getContainedRect} from '../../../imaging/frames/frameMapping';
 import type {Size} from '../../../imaging/types';
-import {useGuidanceValue} from '../useGuidance';
+import {usePictureRect} from './usePictureRect';
 
 export function Grid({viewSize}: {viewSize: Size}): ReactNode {
-  const aspectRatio = useGuidanceValue(
-    ({analysis}) =>
-      analysis && analysis.frameSize.width / analysis.frameSize.height,
-  );
-  if (aspectRatio === null) {
+  const picture = usePictureRect(viewSize);
+  if (!picture) {
     return null;
   }
-  const {x, y, width, height} = getContainedRect(
-    {width: aspectRatio, height: 1},
-    viewSize,
-  );
+  const {x, y, width, height} = picture;
   const path = [1 / 3, 2 / 3]
     .map(
       fraction =>

@@ -23,6 +23,7 @@ import {QuadOverlay} from './QuadOverlay';
 import {ShutterFlash} from './ShutterFlash';
 import {StatusBadges} from './StatusBadges';
 import {TouchSurface} from './TouchSurface';
+import {usePictureRect} from './usePictureRect';
 
 interface ViewfinderProps {
   lens: CameraLens;
@@ -34,6 +35,9 @@ interface ViewfinderProps {
   /** Drawn at the bottom, over the picture. */
   children: ReactNode;
 }
+
+/** Badges and notices stay inside a picture of at least this width, and use the whole view otherwise. */
+const MIN_OVERLAY_WIDTH_PT = 340;
 
 export function Viewfinder({
   lens,
@@ -56,6 +60,12 @@ export function Viewfinder({
     guidanceStore.updateState(restartCountdown);
     eyedropper.restoreLock();
   });
+
+  const picture = usePictureRect(viewSize);
+  const overlayMargins = {
+    marginHorizontal:
+      picture && picture.width >= MIN_OVERLAY_WIDTH_PT ? picture.x : 0,
+  };
 
   function sampleAt(viewPoint: Point): void {
     const {analysis} = guidanceStore.getState();
@@ -92,7 +102,7 @@ export function Viewfinder({
             {focus.target && <FocusMarker target={focus.target} />}
             <ShutterFlash isTakingPhoto={isTakingPhoto} />
           </View>
-          <View style={styles.readouts}>
+          <View style={[styles.readouts, overlayMargins]}>
             <StatusBadges isFocusLocked={focus.target?.status === 'locked'} />
             {settings.histogram && <HistogramChart />}
           </View>
@@ -103,7 +113,7 @@ export function Viewfinder({
           onRetry={() => setStartCount(startCount + 1)}
         />
       )}
-      <View style={styles.notices}>{children}</View>
+      <View style={[styles.notices, overlayMargins]}>{children}</View>
     </View>
   );
 }
