@@ -18,7 +18,7 @@ export const exportMessages = {
   sizeCapExceeded: {
     id: 'shareExport.sizeCapExceeded',
     defaultMessage:
-      '“{title}” needs at least {sizeMb, number} MB. Raise the limit or lower the long edge.',
+      '“{title}” needs at least {sizeMb, number}\u00A0MB. Raise the limit or lower the long edge.',
   },
   emptyTitle: {
     id: 'shareExport.emptyTitle',

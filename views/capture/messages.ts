@@ -172,27 +172,6 @@ export const messages = {
     id: 'capture.captureFailedDescription',
     defaultMessage: 'Press the shutter to try again.',
   },
-  interruptedTitle: {
-    id: 'capture.interruptedTitle',
-    defaultMessage: 'Camera paused',
-  },
-  interruptedDescription: {
-    id: 'capture.interruptedDescription',
-    defaultMessage:
-      'A call or another app is using the camera. It will come back on its own.',
-  },
-  cameraFailedTitle: {
-    id: 'capture.cameraFailedTitle',
-    defaultMessage: 'The camera didn’t start',
-  },
-  cameraFailedDescription: {
-    id: 'capture.cameraFailedDescription',
-    defaultMessage: 'Close other apps that use the camera, then try again.',
-  },
-  cameraStarting: {
-    id: 'capture.cameraStarting',
-    defaultMessage: 'Starting the camera',
-  },
   exposure: {id: 'capture.exposure', defaultMessage: 'Exposure'},
   exposureEv: {
     id: 'capture.exposureEv',

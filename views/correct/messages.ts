@@ -41,7 +41,7 @@ export const messages = {
   dragHint: {
     id: 'correct.dragHint',
     defaultMessage:
-      'Drag each handle onto a corner of the work.\nTo leave out a frame, tap Detect.',
+      'Drag each handle onto a corner.\nTo leave out a frame, tap Detect.',
   },
   uncertainHint: {
     id: 'correct.uncertainHint',

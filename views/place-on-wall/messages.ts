@@ -188,14 +188,6 @@ export const messages = {
     id: 'placeOnWall.cameraHint',
     defaultMessage: 'Keep the whole door, picture or sheet in view.',
   },
-  cameraUnavailableTitle: {
-    id: 'placeOnWall.cameraUnavailableTitle',
-    defaultMessage: 'The camera isn’t available',
-  },
-  cameraUnavailableDescription: {
-    id: 'placeOnWall.cameraUnavailableDescription',
-    defaultMessage: 'Close other apps that use the camera, then try again.',
-  },
   markTitle: {id: 'placeOnWall.markTitle', defaultMessage: 'Set the scale'},
   markHint: {
     id: 'placeOnWall.markHint',

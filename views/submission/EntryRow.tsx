@@ -19,8 +19,10 @@ export function EntryRow({entry}: {entry: SubmissionEntry}): ReactElement {
         <WorkSummary
           image={currentVersion}
           title={work.title}
-          details={[size && formatMessage(messages.pixelSize, {...size})]}
-          description={fileName}
+          details={[fileName]}
+          description={
+            size ? formatMessage(messages.pixelSize, {...size}) : undefined
+          }
         />
       </View>
     </View>

@@ -1,5 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {CameraStatus} from '../../../components/camera-status/CameraStatus';
 import {restartCountdown} from '../../../guidance/guidanceState';
 import {spacing} from '../../../helpers/theme';
 import {useLayoutSize} from '../../../helpers/useLayoutSize';
@@ -14,7 +15,6 @@ import type {Eyedropper} from '../useEyedropper';
 import {useFocus} from '../useFocus';
 import {useGuidanceStore} from '../useGuidance';
 import {useGuidanceInputs} from '../useGuidanceInputs';
-import {CameraStatus} from './CameraStatus';
 import {FocusMarker} from './FocusMarker';
 import {Grid} from './Grid';
 import {HistogramChart} from './HistogramChart';

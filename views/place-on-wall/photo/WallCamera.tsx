@@ -1,11 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
+import {CameraStatus} from '../../../components/camera-status/CameraStatus';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useServices} from '../../../helpers/useServices';
-import {commonMessages} from '../../../i18n/commonMessages';
 import {useIsScreenActive} from '../../../navigation/useIsScreenVisible';
 import type {CameraLens, CameraState} from '../../../services/Camera';
 import {ControlPanel} from '../ControlPanel';
@@ -50,22 +49,9 @@ export function WallCamera({
   );
   const footer = (
     <ControlPanel buttons={shutterButton}>
-      {state.status === 'failed' || state.status === 'interrupted' ? (
-        <Banner
-          icon="warning"
-          iconColor="warning"
-          title={formatMessage(messages.cameraUnavailableTitle)}
-          description={formatMessage(messages.cameraUnavailableDescription)}
-          action={{
-            label: formatMessage(commonMessages.retry),
-            onPress: () => setAttemptIndex(attemptIndex + 1),
-          }}
-        />
-      ) : (
-        <Text variant="caption" color="textSecondary" align="center">
-          {formatMessage(messages.cameraHint)}
-        </Text>
-      )}
+      <Text variant="caption" color="textSecondary" align="center">
+        {formatMessage(messages.cameraHint)}
+      </Text>
     </ControlPanel>
   );
 
@@ -85,6 +71,12 @@ export function WallCamera({
         isActive={isActive}
         onStateChange={setState}
       />
+      {state.status !== 'running' && (
+        <CameraStatus
+          status={state.status}
+          onRetry={() => setAttemptIndex(attemptIndex + 1)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {fixedColors, spacing} from '../../../helpers/theme';
-import {commonMessages} from '../../../i18n/commonMessages';
-import type {CameraState} from '../../../services/Camera';
-import {messages} from '../messages';
+import {hasLargeText} from '../../helpers/hasLargeText';
+import {fixedColors, spacing} from '../../helpers/theme';
+import {commonMessages} from '../../i18n/commonMessages';
+import type {CameraState} from '../../services/Camera';
+import {Button} from '../Button';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {messages} from './messages';
 
 interface CameraStatusProps {
   status: Exclude<CameraState['status'], 'running'>;
@@ -35,7 +36,9 @@ export function CameraStatus({
       role="alert"
       style={styles.cover}
       contentContainerStyle={styles.content}>
-      <Icon name="camera" size={32} color="textSecondary" />
+      {!hasLargeText() && (
+        <Icon name="camera" size={32} color="textSecondary" />
+      )}
       <Text role="heading" variant="title" align="center">
         {formatMessage(
           hasFailed ? messages.cameraFailedTitle : messages.interruptedTitle,
