@@ -26,7 +26,7 @@ export function SelectionFooter({
       )}
       <Button
         label={formatMessage(messages.continue, {count})}
-        isDisabled={count === 0 || isOverLimit}
+        isDisabled={isOverLimit}
         onPress={onContinue}
       />
     </>

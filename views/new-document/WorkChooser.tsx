@@ -120,7 +120,7 @@ export function WorkChooser({
       }
       footer={
         allowsMultiple &&
-        !isLibraryEmpty && (
+        selectedIds.length > 0 && (
           <SelectionFooter
             count={selectedIds.length}
             onContinue={() => onChoose(selectedIds)}

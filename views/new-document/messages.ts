@@ -15,7 +15,7 @@ export const messages = {
   continue: {
     id: 'newDocument.continue',
     defaultMessage:
-      '{count, plural, =0 {Choose at least one work} one {Continue with # work} other {Continue with # works}}',
+      'Continue with {count, plural, one {# work} other {# works}}',
   },
   limit: {
     id: 'newDocument.limit',
@@ -28,7 +28,7 @@ export const messages = {
   },
   noMatches: {
     id: 'newDocument.noMatches',
-    defaultMessage: 'No work matches. Try fewer words or another collection.',
+    defaultMessage: 'Try fewer words or another collection.',
   },
   showAll: {id: 'newDocument.showAll', defaultMessage: 'Show all works'},
   noWorksTitle: {

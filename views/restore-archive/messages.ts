@@ -5,7 +5,7 @@ export const messages = {
   description: {
     id: 'restoreArchive.description',
     defaultMessage:
-      'Choose a library ZIP that you exported from Recto. You’ll see what it adds before anything changes, and newer work on this phone is kept.',
+      'Choose a ZIP exported from Recto. You’ll see what it adds first, and newer work is kept.',
   },
   chooseFile: {
     id: 'restoreArchive.chooseFile',

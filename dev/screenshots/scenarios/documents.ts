@@ -67,7 +67,7 @@ async function showChooserPlaceholders(
   await session.saveLoadStates('work-chooser', () =>
     searchField.fill('marble'),
   );
-  await searchField.fill('');
+  await session.pressControl('Show all works');
 }
 
 export async function showBooklet(session: ScreenshotSession): Promise<void> {
