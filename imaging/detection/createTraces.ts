@@ -41,10 +41,7 @@ export function getSampleIndex(trace: Trace, point: Point): number {
 }
 
 /** Per pixel of a path, the color distance between its two neighbors on the path. */
-export function measureTextures(
-  image: ColorPlanes,
-  pixelIndexes: number[],
-): number[] {
+function measureTextures(image: ColorPlanes, pixelIndexes: number[]): number[] {
   'worklet';
   return pixelIndexes.map((pixel, index) =>
     getColorDistance(

@@ -28,7 +28,7 @@ export const STILL_DETECTION_OPTIONS: DetectionOptions = {
 };
 
 export const LIVE_DETECTION_OPTIONS: DetectionOptions = {
-  workingPixelCount: 160 * 120,
+  workingPixelCount: 144 * 108,
   maxSamplesPerAxis: 2,
   minEdgeMagnitude: 4,
   maxLineCount: 32,

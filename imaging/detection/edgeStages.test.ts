@@ -32,7 +32,8 @@ const PIXEL_INDEXES = {
 
 describe('createWorkingImage', () => {
   function reduceImage(image) {
-    return createWorkingImage(createSourceImage(image), LIVE_DETECTION_OPTIONS);
+    const options = {...LIVE_DETECTION_OPTIONS, workingPixelCount: 160 * 120};
+    return createWorkingImage(createSourceImage(image), options);
   }
 
   it('keeps the aspect ratio at the working pixel count', () => {

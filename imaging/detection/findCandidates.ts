@@ -36,6 +36,7 @@ const MIN_OPPOSITE_COSINE = 0.7;
 /** Fraction of the image scale. */
 const MIN_SIDE_FRACTION = 0.1;
 
+// docs/detection.md describes how the weights were chosen.
 const CORNER_GAP_WEIGHT = 2.5;
 const OVERSHOOT_WEIGHT = 2.5;
 const LOW_SUPPORT_WEIGHT = 5;
