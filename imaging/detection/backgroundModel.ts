@@ -4,6 +4,7 @@ import {
   MIN_SHADOW_RATIO,
   type ColorPlanes,
 } from './colorPlanes';
+import {getBorderIndexes} from './pixelCoordinates';
 
 /** Per color bin, the likelihood (0–1) that the color is that of the lit or shadowed surface. */
 export type BackgroundModel = Float32Array;
@@ -52,18 +53,6 @@ function getColorFrequencies(
   return frequencies;
 }
 
-function getBorderIndexes({width, height}: Size): number[] {
-  'worklet';
-  const indexes: number[] = [];
-  for (let x = 0; x < width; x++) {
-    indexes.push(x, (height - 1) * width + x);
-  }
-  for (let y = 0; y < height; y++) {
-    indexes.push(y * width, (y + 1) * width - 1);
-  }
-  return indexes;
-}
-
 function getCenterIndexes({width, height}: Size): number[] {
   'worklet';
   const left = Math.floor(CENTER_MARGIN_FRACTION * width);
@@ -96,7 +85,10 @@ function addBackgroundColor(
 export function createBackgroundModel(image: ColorPlanes): BackgroundModel {
   'worklet';
   const model = new Float32Array(LUMA_BIN_COUNT * LUMA_BIN_STRIDE);
-  const borderFrequencies = getColorFrequencies(image, getBorderIndexes(image));
+  const borderFrequencies = getColorFrequencies(
+    image,
+    getBorderIndexes(image).flat(),
+  );
   const centerFrequencies = getColorFrequencies(image, getCenterIndexes(image));
   borderFrequencies.forEach((frequency, bin) => {
     const centerFrequency = centerFrequencies.get(bin) ?? 0;

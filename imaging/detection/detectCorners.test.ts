@@ -116,12 +116,19 @@ describe('detectCorners', () => {
     expect(confidence).toBeLessThan(LOW_CONFIDENCE_THRESHOLD);
   });
 
-  it.each(['harbor-dusk.jpg', 'lemons.jpg', 'our-house.jpg', 'arches.jpg'])(
-    'leaves the already cropped %s whole',
-    async fileName => {
-      expect(detectCorners(await readSampleImage(fileName))).toBeNull();
-    },
-  );
+  it.each([
+    'harbor-dusk.jpg',
+    'lemons.jpg',
+    'our-house.jpg',
+    'cut-shapes.jpg',
+    'tide-lines.jpg',
+  ])('leaves the already cropped %s whole', async fileName => {
+    expect(detectCorners(await readSampleImage(fileName))).toBeNull();
+  });
+
+  it('finds a print under the white lid of a scanner', () => {
+    expect(detectCorners(drawShapes(SIZE, PAPER, [PAINTING]))).not.toBeNull();
+  });
 
   it('returns null for an empty table', async () => {
     expect(

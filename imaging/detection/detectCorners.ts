@@ -10,6 +10,7 @@ import {findLines} from './findLines';
 import {findNestedQuads} from './findNestedQuads';
 import {followBends} from './followBends';
 import {getConfidence} from './getConfidence';
+import {hasScannedBorder} from './hasScannedBorder';
 import {denormalizeQuad, normalizeQuad} from './pixelCoordinates';
 import {rankCandidates} from './rankCandidates';
 import {refineQuad} from './refineQuad';
@@ -47,7 +48,8 @@ function findOutline(
     return null;
   }
   const bestQuad = rankCandidates(candidates, image)[0];
-  const confidence = getConfidence(bestQuad, image);
+  const isScan = hasScannedBorder(source, image);
+  const confidence = getConfidence(bestQuad, image, isScan);
   if (confidence < MIN_CONFIDENCE) {
     return null;
   }

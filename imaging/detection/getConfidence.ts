@@ -14,6 +14,8 @@ const BACKGROUND_WEIGHT = 1.5;
 const COST_WEIGHT = 0.1;
 const OFF_CENTER_WEIGHT = 15;
 const CUT_OFF_WEIGHT = 7;
+/** In a scan, a quad is usually a shape in the picture. Only a flawless one, such as a card under the lid, is a work. */
+const SCAN_WEIGHT = 5;
 
 function getCutOffLikelihood(corners: Quad, size: Size): number {
   'worklet';
@@ -27,6 +29,7 @@ function getCutOffLikelihood(corners: Quad, size: Size): number {
 export function getConfidence(
   {sides, corners, cost}: RankedQuad,
   size: Size,
+  isScan: boolean,
 ): number {
   'worklet';
   const logOdds =
@@ -36,6 +39,7 @@ export function getConfidence(
     BACKGROUND_WEIGHT * Math.min(...sides.map(side => side.background)) -
     COST_WEIGHT * cost -
     OFF_CENTER_WEIGHT * getCenterOffset(corners, size) -
-    CUT_OFF_WEIGHT * getCutOffLikelihood(corners, size);
+    CUT_OFF_WEIGHT * getCutOffLikelihood(corners, size) -
+    (isScan ? SCAN_WEIGHT : 0);
   return 1 / (1 + Math.exp(-logOdds));
 }

@@ -41,3 +41,13 @@ export function getCenterOffset(quad: Quad, size: Size): number {
   const centerY = getMean(quad.map(corner => corner.y)) / size.height;
   return Math.hypot(centerX - 0.5, centerY - 0.5);
 }
+
+/** The pixel indexes of the top, bottom, left and right borders. */
+export function getBorderIndexes({width, height}: Size): number[][] {
+  'worklet';
+  const top = Array.from({length: width}, (_, x) => x);
+  const left = Array.from({length: height}, (_, y) => y * width);
+  const bottom = top.map(index => index + (height - 1) * width);
+  const right = left.map(index => index + width - 1);
+  return [top, bottom, left, right];
+}

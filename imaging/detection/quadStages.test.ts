@@ -100,7 +100,7 @@ describe('rankCandidates', () => {
 describe('getConfidence', () => {
   function getBestConfidence(shapes) {
     const {quads, image} = runStages(shapes);
-    return getConfidence(quads[0], image);
+    return getConfidence(quads[0], image, false);
   }
 
   it.each([

@@ -19,6 +19,11 @@ export function getMean(values: number[]): number {
   return sum / values.length;
 }
 
+export function getMedian(values: number[]): number {
+  'worklet';
+  return new Float64Array(values).sort()[values.length >> 1];
+}
+
 export function getRange(values: number[]): number {
   'worklet';
   return Math.max(...values) - Math.min(...values);
