@@ -2,7 +2,7 @@ import {object} from 'yup';
 import {createTextSchema, type FieldError} from './validation';
 
 export const MAX_NAME_LENGTH = 80;
-export const MAX_STAGE_LABEL_LENGTH = 60;
+const MAX_STAGE_LABEL_LENGTH = 60;
 
 /** The name of a collection or a preset. */
 export const nameSchema = object({

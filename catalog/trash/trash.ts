@@ -13,7 +13,7 @@ import {selectData} from '../records/readRecords';
 import {saveRecord} from '../records/writeRecords';
 import {findInventoryNumberClash} from '../works/inventoryNumbers';
 
-export const TRASH_RETENTION_DAYS = 30;
+const TRASH_RETENTION_DAYS = 30;
 
 export interface TrashTile extends WorkTile {
   /** Rounded up. At 0 the next launch purges the work. */
