@@ -8,6 +8,7 @@ import {Skeleton} from '../../components/states/Skeleton';
 import type {LibraryWorks} from '../../components/works/useLibraryWorks';
 import {spacing} from '../../helpers/theme';
 import {messages} from './messages';
+import {useColumnCount} from './useColumnCount';
 import type {LibraryQuery} from './useLibraryQuery';
 
 interface LibraryPlaceholderProps {
@@ -27,13 +28,19 @@ export function LibraryPlaceholder({
   children,
 }: LibraryPlaceholderProps): ReactElement {
   const {formatMessage} = useIntl();
+  const columnCount = useColumnCount();
   const minHeight = useSafeAreaFrame().height * HEIGHT_FRACTION;
 
   if (works.state === 'loading') {
     return (
       <View style={styles.columns}>
-        <Skeleton heights={[130, 220, 170]} style={styles.column} />
-        <Skeleton heights={[210, 120, 190]} style={styles.column} />
+        {Array.from({length: columnCount}, (_, index) => (
+          <Skeleton
+            key={index}
+            heights={index % 2 === 0 ? [130, 220, 170] : [210, 120, 190]}
+            style={styles.column}
+          />
+        ))}
       </View>
     );
   }

@@ -1,11 +1,11 @@
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
 import {useCallback, type ReactElement} from 'react';
-import {PixelRatio, StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import type {WorkTile} from '../../catalog/library/workTiles';
 import {useBottomPadding} from '../../components/Screen';
 import {spacing} from '../../helpers/theme';
 import {ADD_BUTTON_CLEARANCE_PT} from './AddButton';
+import {useColumnCount} from './useColumnCount';
 import {WorkCard} from './WorkCard';
 
 interface WorkGridProps {
@@ -19,20 +19,9 @@ interface WorkGridProps {
   onEndReached: () => void;
 }
 
-const TABLET_COLUMN_WIDTH_PT = 200;
-const MIN_COLUMN_WIDTH_PT = 110;
 const HALF_GUTTER_PT = spacing.sm;
 // By default the list follows its first visible work, which would scroll a newly added one out of view.
 const SCROLL_ANCHORING = {disabled: true};
-
-/** Columns widen with the system's text size, so that a title's words stay whole. */
-function getColumnCount(displayWidthPt: number): number {
-  const scaledWidthPt = displayWidthPt / PixelRatio.getFontScale();
-  if (scaledWidthPt < 2 * MIN_COLUMN_WIDTH_PT) {
-    return 1;
-  }
-  return Math.max(2, Math.floor(scaledWidthPt / TABLET_COLUMN_WIDTH_PT));
-}
 
 export function WorkGrid({
   tiles,
@@ -43,7 +32,7 @@ export function WorkGrid({
   onLongPressWork,
   onEndReached,
 }: WorkGridProps): ReactElement {
-  const columnCount = getColumnCount(useSafeAreaFrame().width);
+  const columnCount = useColumnCount();
   const paddingBottom = useBottomPadding() + ADD_BUTTON_CLEARANCE_PT;
 
   const renderTile = useCallback<ListRenderItem<WorkTile>>(
