@@ -33,7 +33,9 @@ export function EmptyState({
           {description}
         </Text>
       </View>
-      <View style={styles.buttons}>{children}</View>
+      <View style={[styles.buttons, !hasLargeText() && styles.narrowButtons]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -52,5 +54,6 @@ const styles = StyleSheet.create({
     maxWidth: 300,
     marginBottom: spacing.xl,
   },
-  buttons: {gap: spacing.md, width: '100%', maxWidth: 250},
+  buttons: {gap: spacing.md, width: '100%', maxWidth: 400},
+  narrowButtons: {maxWidth: 250},
 });

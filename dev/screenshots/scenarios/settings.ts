@@ -3,7 +3,7 @@ import type {ScreenshotSession} from '../ScreenshotSession';
 export async function showSettings(session: ScreenshotSession): Promise<void> {
   await session.openSampleLibrary();
   await session.pressControl('Select');
-  for (const title of [/^Harbor at Dusk/, /^Red Field/, /^Blue Fern/]) {
+  for (const title of [/^Harbor at Dusk/, /^Red Field/, /^Eucalyptus Study/]) {
     await session.pressControl(title);
   }
   await session.pressControl('Delete');
@@ -28,7 +28,7 @@ export async function showSettings(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Back');
   await session.pressControl('Back');
   await session.saveLoadStates('trash', () => session.pressControl(/^Trash/));
-  await session.pressControl('Restore Blue Fern');
+  await session.pressControl('Restore Eucalyptus Study');
   await session.saveScreenshot('trash', 'content');
   await session.pressControl('Empty');
   await session.saveScreenshot('trash', 'confirm-purge');

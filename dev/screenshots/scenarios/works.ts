@@ -185,7 +185,7 @@ export async function showExtremeProportions(
   for (const {title, height, width, stateName} of [
     {title: /^Red Field/, height: '200', width: '20', stateName: 'tall-image'},
     {
-      title: /^Three Hills/,
+      title: /^Harbor at Dusk/,
       height: '20',
       width: '300',
       stateName: 'wide-image',
