@@ -1,5 +1,5 @@
 import {Accelerometer, DeviceMotion} from 'expo-sensors';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {motionSensors} from './motionSensors';
 
 jest.mock('expo-sensors', () => {
@@ -140,6 +140,18 @@ it('stops a sensor that was still starting', async () => {
 
   unsubscribe();
   await flushPromises();
+
+  expect(subscription.remove).toHaveBeenCalled();
+});
+
+it('stops the sensors that Android restarts without a listener', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const unsubscribe = subscribeOnDevice([DeviceMotion]);
+  await unsubscribe();
+  subscription.remove.mockClear();
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+  DeviceMotion.addListener.mock.lastCall[0]({interval: 33, orientation: 0});
 
   expect(subscription.remove).toHaveBeenCalled();
 });

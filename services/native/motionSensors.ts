@@ -4,7 +4,7 @@ import {
   type AccelerometerMeasurement,
   type DeviceMotionMeasurement,
 } from 'expo-sensors';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {VisionCamera, type CameraOrientation} from 'react-native-vision-camera';
 import type {
   MotionListener,
@@ -18,6 +18,8 @@ const STANDARD_GRAVITY_METERS_PER_SECOND_SQUARED = 9.80665;
 interface Subscription {
   remove(): void;
 }
+
+let appStateSubscription: Subscription | undefined;
 
 /** Returns null for Android's first events, which lack the sensors that have not reported yet. */
 function convertDeviceMotion({
@@ -69,11 +71,30 @@ function rotateSample(
   return {gravity: {x, y, z: gravity.z}, rotationRate};
 }
 
+/**
+ * Once it has been used, Android's DeviceMotion restarts its five sensors at each return to the
+ * foreground, even without a listener. Only the removal of its last listener stops them.
+ */
+function stopUnusedSensorsOnResume(): void {
+  appStateSubscription?.remove();
+  appStateSubscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      // A removal before the first event could precede the native restart.
+      const subscription = DeviceMotion.addListener(() =>
+        subscription.remove(),
+      );
+    }
+  });
+}
+
 /** DeviceMotion needs a gyroscope, which some Android phones lack. */
 async function startSensors(
   listener: MotionListener,
 ): Promise<Subscription | null> {
   if (await DeviceMotion.isAvailableAsync()) {
+    if (Platform.OS === 'android') {
+      stopUnusedSensorsOnResume();
+    }
     DeviceMotion.setUpdateInterval(SAMPLE_INTERVAL_MS);
     return DeviceMotion.addListener(measurement => {
       const sample = convertDeviceMotion(measurement);
