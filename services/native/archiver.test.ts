@@ -1,8 +1,11 @@
 import '../../test/native-modules/fileSystem';
-import {File} from 'expo-file-system';
+import {File, Paths} from 'expo-file-system';
 import {NativeModules} from 'react-native';
+import {InsufficientSpaceError} from '../../studio/archive/errors';
 import {TaskCancelledError} from '../task';
 import {archiver} from './archiver';
+
+jest.mock('react-native-blob-util', () => ({}));
 
 const nativeModule = {
   zipFolder: jest.fn(async (_source, target) => target),
@@ -12,6 +15,12 @@ const nativeModule = {
   cancel: jest.fn(async () => {}),
 };
 NativeModules.RNZipArchive = nativeModule;
+
+function mockPickedFile(file) {
+  jest
+    .spyOn(File, 'pickFileAsync')
+    .mockResolvedValue({result: file, canceled: file === null});
+}
 
 it('stores a directory without compression, by absolute paths', async () => {
   await archiver.createArchive('temporary/a b', 'temporary/library.zip');
@@ -61,9 +70,30 @@ it.each([
     'file:///mock/cache/picked-archive.zip',
   ],
 ])('picks %s', async (_description, file, expectedUri) => {
-  jest
-    .spyOn(File, 'pickFileAsync')
-    .mockResolvedValue({result: file, canceled: file === null});
+  mockPickedFile(file);
 
   expect(await archiver.pickArchive()).toBe(expectedUri);
+});
+
+it('rejects an Android document that is too large to copy and extract', async () => {
+  mockPickedFile({
+    uri: 'content://downloads/7',
+    size: Paths.availableDiskSpace / 2,
+  });
+
+  await expect(archiver.pickArchive()).rejects.toThrow(InsufficientSpaceError);
+});
+
+it('deletes the partial copy of an Android document', async () => {
+  mockPickedFile({
+    uri: 'content://downloads/7',
+    async copy(target) {
+      target.write('PK');
+      throw new Error('Read failed');
+    },
+  });
+
+  await expect(archiver.pickArchive()).rejects.toThrow('Read failed');
+
+  expect(Paths.cache.list()).toEqual([]);
 });

@@ -6,9 +6,11 @@ import {
   unzip,
   zip,
 } from 'react-native-zip-archive';
+import {assertFreeSpace} from '../../studio/archive/assertFreeSpace';
 import type {Archiver} from '../Archiver';
 import {CACHE_DIRECTORY} from '../FileStorage';
 import {TaskCancelledError} from '../task';
+import {fileStorage} from './fileStorage';
 import {resolveAbsolutePath, resolveFileUri} from './storagePaths';
 
 const ZIP_MIME_TYPES = ['application/zip', 'application/x-zip-compressed'];
@@ -16,6 +18,21 @@ const PICKED_ARCHIVE_PATH = `${CACHE_DIRECTORY}/picked-archive.zip`;
 
 function translateCancellation(error: {code?: string}): never {
   throw error.code === ErrorCodes.CANCELLED ? new TaskCancelledError() : error;
+}
+
+/** Returns the URI of the copy. */
+async function copyToCache(archive: File): Promise<string> {
+  // The copy and its extracted entries exist at the same time.
+  await assertFreeSpace(fileStorage, 2 * (archive.size ?? 0));
+  const copy = new File(resolveFileUri(PICKED_ARCHIVE_PATH));
+  try {
+    await archive.copy(copy, {overwrite: true});
+    return copy.uri;
+  } catch (error) {
+    // A failed copy leaves the bytes that it has written.
+    await fileStorage.deleteFile(PICKED_ARCHIVE_PATH);
+    throw error;
+  }
 }
 
 export const archiver: Archiver = {
@@ -27,9 +44,7 @@ export const archiver: Archiver = {
     if (!file?.uri.startsWith('content:')) {
       return file?.uri ?? null;
     }
-    const copy = new File(resolveFileUri(PICKED_ARCHIVE_PATH));
-    await file.copy(copy, {overwrite: true});
-    return copy.uri;
+    return copyToCache(file);
   },
 
   async createArchive(directory, archivePath, signal) {
