@@ -32,7 +32,9 @@ export function createMemoryArchiver(
     async extractArchive(archivePath, directory) {
       const entries = unzipSync(await files.readBytes(archivePath));
       for (const [name, bytes] of Object.entries(entries)) {
-        await files.writeBytes(`${directory}/${name}`, bytes);
+        // Android treats a backslash as a separator.
+        const path = `${directory}/${name.replaceAll('\\', '/')}`;
+        await files.writeBytes(path, bytes);
       }
     },
   };

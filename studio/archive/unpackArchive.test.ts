@@ -58,6 +58,18 @@ it('accepts an archive that was unzipped and zipped again on a Mac', async () =>
   expect(await readContents(target)).toEqual(await readContents(source));
 });
 
+it('accepts an archive whose entry names have Windows separators', async () => {
+  await restoreBytes(
+    target,
+    mapEntries((name, bytes) => [
+      `Recto library/${name}`.replaceAll('/', '\\'),
+      bytes,
+    ]),
+  );
+
+  expect(await readContents(target)).toEqual(await readContents(source));
+});
+
 it.each([
   [
     'a truncated file',

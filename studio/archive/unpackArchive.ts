@@ -3,7 +3,7 @@ import {detectFullStorage} from '../../catalog/files/detectFullStorage';
 import {CORRECTED_PATH_PATTERN, getFileHash} from '../../catalog/files/paths';
 import {getFilePaths} from '../../catalog/records/recordTypes';
 import type {Archiver} from '../../services/Archiver';
-import type {FileStorage} from '../../services/FileStorage';
+import type {FileEntry, FileStorage} from '../../services/FileStorage';
 import {
   reportProgress,
   TaskCancelledError,
@@ -32,14 +32,19 @@ function throwAsDamaged(error: unknown): never {
       );
 }
 
-/** Checks the entry names and the free space, extracts the archive, and returns the manifest's path. */
+/** Unzipping on a computer and zipping again puts everything in one more directory. */
+function isManifestPath(path: string): boolean {
+  return path.split(/[/\\]/).at(-1) === MANIFEST_NAME;
+}
+
+/** Checks the entry names and the free space, extracts the archive, and returns the extracted files. */
 async function extractEntries(
   files: FileStorage,
   archiver: Archiver,
   archivePath: string,
   directory: string,
   {signal}: TaskControl,
-): Promise<string> {
+): Promise<FileEntry[]> {
   const entries = await archiver.listEntries(archivePath).catch(throwAsDamaged);
   const unsafeEntry = entries.find(({name}) => UNSAFE_ENTRY_NAME.test(name));
   if (unsafeEntry) {
@@ -48,11 +53,7 @@ async function extractEntries(
       `Entry "${unsafeEntry.name}" lies outside the target directory`,
     );
   }
-  // Unzipping on a computer and zipping again puts everything in one more directory.
-  const manifestEntry = entries.find(
-    ({name}) => name.split(/[/\\]/).at(-1) === MANIFEST_NAME,
-  );
-  if (!manifestEntry) {
+  if (!entries.some(({name}) => isManifestPath(name))) {
     throw new InvalidArchiveError(
       'foreign',
       `The archive has no ${MANIFEST_NAME}`,
@@ -65,18 +66,32 @@ async function extractEntries(
   await archiver
     .extractArchive(archivePath, directory, signal)
     .catch(throwAsDamaged);
-  return `${directory}/${manifestEntry.name}`;
+  return files.listFiles(directory);
+}
+
+/** The path can differ from the entry name: Android extracts a backslash as a separator, and iOS does not. */
+async function readManifest(
+  files: FileStorage,
+  extractedFiles: FileEntry[],
+): Promise<Manifest> {
+  const manifestFile = extractedFiles.find(({path}) => isManifestPath(path));
+  if (!manifestFile) {
+    throw new InvalidArchiveError(
+      'damaged',
+      `${MANIFEST_NAME} was not extracted`,
+    );
+  }
+  return decodeManifest(await files.readBytes(manifestFile.path));
 }
 
 /** Finds files by checksum, so it does not matter if a computer renamed them or changed their Unicode form. */
 async function verifyFiles(
   files: FileStorage,
   manifest: Manifest,
-  directory: string,
+  extractedFiles: FileEntry[],
   control: TaskControl,
 ): Promise<Map<string, string>> {
   const pathsByHash = new Map<string, string>();
-  const extractedFiles = await files.listFiles(directory);
   for (const [index, {path}] of extractedFiles.entries()) {
     await reportProgress(control, index, extractedFiles.length);
     pathsByHash.set(await files.hashFile(path), path);
@@ -117,7 +132,7 @@ export async function unpackArchive(
   await detectFullStorage(files, 0, () =>
     files.importFile(archiveUri, archivePath),
   );
-  const manifestPath = await extractEntries(
+  const extractedFiles = await extractEntries(
     files,
     archiver,
     archivePath,
@@ -125,14 +140,9 @@ export async function unpackArchive(
     control,
   );
   await files.deleteFile(archivePath);
-  const manifest = decodeManifest(await files.readBytes(manifestPath));
+  const manifest = await readManifest(files, extractedFiles);
   return {
     manifest,
-    unpackedPaths: await verifyFiles(
-      files,
-      manifest,
-      contentsDirectory,
-      control,
-    ),
+    unpackedPaths: await verifyFiles(files, manifest, extractedFiles, control),
   };
 }
