@@ -23,7 +23,7 @@ export interface StoreEntitlement {
 export interface BillingService {
   getPlans(): Promise<Plan[]>;
   purchase(productId: string): Promise<PurchaseResult>;
-  /** May ask the user to sign in to the store. */
+  /** May ask the user to sign in to the store, and rejects with `TaskCancelledError` if they decline. */
   restore(): Promise<StoreEntitlement | null>;
   getEntitlement(): Promise<StoreEntitlement | null>;
   /** Reports a renewal, a refund or the approval of a pending purchase. */

@@ -1,5 +1,6 @@
 import {Linking, Platform} from 'react-native';
 import {StoreBilling} from '../../modules/store-billing/StoreBilling';
+import {TaskCancelledError} from '../task';
 import {createStoreBilling} from './createStoreBilling';
 
 jest.mock('expo', () => ({requireNativeModule: () => ({})}));
@@ -189,11 +190,18 @@ describe('restore', () => {
       StoreBilling.getSubscriptions.mockResolvedValue([
         createAppleSubscription('2026-04-01'),
       ]);
+      return 'success';
     };
 
     expect(await createBilling().restore()).toMatchObject({
       productId: MONTHLY_ID,
     });
+  });
+
+  it("reports a dismissal of Apple's sign-in as a cancelled task", async () => {
+    StoreBilling.syncPurchases = async () => 'cancelled';
+
+    await expect(createBilling().restore()).rejects.toThrow(TaskCancelledError);
   });
 
   it('needs no sync on Play', async () => {

@@ -12,6 +12,7 @@ import type {
 } from '../BillingService';
 import type {Clock} from '../Clock';
 import type {NetworkStatus} from '../NetworkStatus';
+import {TaskCancelledError} from '../task';
 
 /** One store product per plan, in display order. */
 const PRODUCTS = [
@@ -131,7 +132,9 @@ export function createStoreBilling(
     getEntitlement,
 
     async restore() {
-      await StoreBilling.syncPurchases?.();
+      if ((await StoreBilling.syncPurchases?.()) === 'cancelled') {
+        throw new TaskCancelledError();
+      }
       return getEntitlement();
     },
 
