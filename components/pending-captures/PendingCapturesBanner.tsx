@@ -82,7 +82,6 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
   },
   texts: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 120,
     paddingVertical: spacing.xs,
   },

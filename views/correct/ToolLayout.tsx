@@ -19,7 +19,7 @@ interface ToolLayoutProps {
   resetValues: Partial<Correction>;
 }
 
-const ACTION_WIDTH_PERCENT = 19;
+const ACTION_WIDTH_PT = 74;
 const MIN_PICTURE_HEIGHT_PT = 160;
 
 /** The picture takes the room that the controls leave. With large text the controls scroll. */
@@ -55,7 +55,7 @@ export function ToolLayout({
         <View
           style={[
             styles.actions,
-            {minWidth: `${allActions.length * ACTION_WIDTH_PERCENT}%`},
+            {width: allActions.length * ACTION_WIDTH_PT},
           ]}>
           <ActionBar actions={allActions} />
         </View>

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {WorkSummary} from '../../components/works/WorkSummary';
 import type {SubmissionEntry} from '../../exporting/submission/planSubmission';
+import {hasLargeText} from '../../helpers/hasLargeText';
 import {spacing} from '../../helpers/theme';
 import {messages} from './messages';
 
@@ -12,9 +13,11 @@ export function EntryRow({entry}: {entry: SubmissionEntry}): ReactElement {
   const {number, work, currentVersion, fileName, size} = entry;
   return (
     <View style={styles.row}>
-      <Text variant="label" color="textSecondary" style={styles.number}>
-        {number}
-      </Text>
+      {!hasLargeText() && (
+        <Text variant="label" color="textSecondary" style={styles.number}>
+          {number}
+        </Text>
+      )}
       <View style={styles.summary}>
         <WorkSummary
           image={currentVersion}

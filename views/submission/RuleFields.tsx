@@ -2,6 +2,7 @@ import {useField} from 'formik';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {getColumnStyle} from '../../components/forms/FieldRow';
 import {SegmentedField} from '../../components/forms/SegmentedField';
 import {TextField} from '../../components/forms/TextField';
 import {ToggleField} from '../../components/forms/ToggleField';
@@ -10,6 +11,8 @@ import {PADDING_OPTIONS} from '../../exporting/submission/submissionSettings';
 import {spacing} from '../../helpers/theme';
 import {messages, paddingMessages} from './messages';
 import {NamePatternField} from './NamePatternField';
+
+const MIN_NUMBER_WIDTH_PT = 110;
 
 export function RuleFields({
   firstFileName,
@@ -25,13 +28,13 @@ export function RuleFields({
           name="longEdgePx"
           label={formatMessage(messages.longEdge)}
           inputMode="numeric"
-          style={styles.numberField}
+          style={getColumnStyle(MIN_NUMBER_WIDTH_PT)}
         />
         <TextField
           name="sizeCapMb"
           label={formatMessage(messages.sizeCap)}
           inputMode="decimal"
-          style={styles.numberField}
+          style={getColumnStyle(MIN_NUMBER_WIDTH_PT)}
         />
       </View>
       <SegmentedField
@@ -63,6 +66,5 @@ export function RuleFields({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.md},
-  numberField: {flex: 1},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
 });

@@ -79,9 +79,13 @@ export async function showCameraProblems(
   await session.waitForText('Storage is almost full');
   await session.saveScreenshot('capture', 'low-storage');
   await session.pressControl('Dismiss message');
-  for (const fault of ['interruption', 'startFailure', 'noMotionSensors']) {
+  for (const [fault, stateName] of [
+    ['interruption', 'interrupted'],
+    ['startFailure', 'start-failed'],
+    ['noMotionSensors', 'no-motion-sensors'],
+  ]) {
     await setControls(session, {'Camera fault': fault});
-    await session.saveScreenshot('capture', fault);
+    await session.saveScreenshot('capture', stateName);
   }
 
   await setControls(session, {'Camera fault': 'captureFailure'});
