@@ -59,10 +59,6 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  texts: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 140,
-    paddingVertical: spacing.sm,
-  },
+  // No flexShrink: Yoga ignores the flexBasis of a sole flexible child that grows and shrinks.
+  texts: {flexGrow: 1, flexBasis: 140, paddingVertical: spacing.sm},
 }));

@@ -15,6 +15,8 @@ interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For use beside other controls, where Yoga would stretch growing segments to the whole row. */
+  isCompact?: boolean;
 }
 
 const SEGMENT_INSET_PT = 3;
@@ -24,6 +26,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isCompact,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useThemedStyles();
   return (
@@ -40,7 +43,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, !isCompact && styles.growing]}>
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -64,7 +67,8 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
-  target: {flexGrow: 1, padding: SEGMENT_INSET_PT},
+  target: {padding: SEGMENT_INSET_PT},
+  growing: {flexGrow: 1},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -92,7 +92,7 @@ export function TagsField(): ReactElement {
                 setHasBeenFocused(true);
               }}
               onBlur={() => setIsFocused(false)}
-              style={[styles.input, getColumnStyle(MIN_INPUT_WIDTH_PT)]}
+              style={[getColumnStyle(MIN_INPUT_WIDTH_PT), styles.input]}
             />
           </View>
         </FieldFrame>
@@ -116,5 +116,5 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
   },
   focusedBox: {borderColor: colors.text},
   invalidBox: {borderColor: colors.danger},
-  input: {paddingHorizontal: spacing.xs},
+  input: {flexShrink: 0, paddingHorizontal: spacing.xs},
 }));

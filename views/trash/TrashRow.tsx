@@ -73,6 +73,6 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  texts: {flexGrow: 1, flexBasis: 110},
   buttons: {flexDirection: 'row', marginStart: 'auto'},
 }));
