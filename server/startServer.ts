@@ -8,6 +8,8 @@ import {PostgresRecordStore} from './postgres/PostgresRecordStore';
 import {collectGarbage} from './postgres/collectGarbage';
 import {migrateDatabase, openDatabase} from './postgres/database';
 
+/** Short, so that a server that restarts often still deletes expired files. */
+const FIRST_GARBAGE_COLLECTION_DELAY_MS = 5 * 60 * 1000;
 const GARBAGE_COLLECTION_INTERVAL_MS = 6 * 60 * 60 * 1000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -54,17 +56,25 @@ export async function startServer(
     throw error;
   }
 
-  const garbageCollectionTimer = setInterval(() => {
+  function runGarbageCollection(): void {
     collectGarbage(database, volume, new Date()).catch((error: unknown) =>
       app.log.error(error, 'Garbage collection failed'),
     );
-  }, GARBAGE_COLLECTION_INTERVAL_MS);
+    garbageCollectionTimer = setTimeout(
+      runGarbageCollection,
+      GARBAGE_COLLECTION_INTERVAL_MS,
+    );
+  }
+  let garbageCollectionTimer = setTimeout(
+    runGarbageCollection,
+    FIRST_GARBAGE_COLLECTION_DELAY_MS,
+  );
 
   return {
     url: app.listeningOrigin,
     async stop() {
       app.log.info('Shutting down');
-      clearInterval(garbageCollectionTimer);
+      clearTimeout(garbageCollectionTimer);
       const shutdownTimer = setTimeout(
         () => app.server.closeAllConnections(),
         SHUTDOWN_TIMEOUT_MS,
