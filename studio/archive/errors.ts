@@ -20,3 +20,14 @@ export class InsufficientSpaceError extends Error {
     super(`The operation needs ${missingBytes} more bytes of free storage`);
   }
 }
+
+export class MissingOriginalError extends Error {
+  readonly name = 'MissingOriginalError';
+
+  constructor(
+    readonly workTitle: string,
+    cause: unknown,
+  ) {
+    super(`A raw file of the work "${workTitle}" is unavailable`, {cause});
+  }
+}

@@ -132,6 +132,15 @@ it('loads no image into memory', async () => {
   expect(readSpy).not.toHaveBeenCalled();
 });
 
+it('names the work whose original is unavailable', async () => {
+  const {currentVersion} = await addWork(catalog, {title: 'Iris'});
+  await catalog.files.deleteFile(currentVersion.rawPath);
+
+  await expect(exportLibrary(catalog, archiver)).rejects.toMatchObject({
+    workTitle: 'Iris',
+  });
+});
+
 it('checks the free space first', async () => {
   await addWork(catalog);
   catalog.files.freeBytes = 1e6;

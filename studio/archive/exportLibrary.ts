@@ -1,5 +1,6 @@
 import {format} from 'date-fns/format';
 import type {Catalog} from '../../catalog/Catalog';
+import {RawFileUnavailableError} from '../../catalog/errors';
 import {runInTemporaryDirectory} from '../../catalog/files/commitFiles';
 import {detectFullStorage} from '../../catalog/files/detectFullStorage';
 import {
@@ -14,6 +15,7 @@ import {openDocument} from '../documents/documentFiles';
 import {assertEntitled} from '../entitlement/entitlement';
 import {assertFreeSpace} from './assertFreeSpace';
 import {CSV_NAME, getDirectoryNames, getEntryNames} from './entryNames';
+import {MissingOriginalError} from './errors';
 import {encodeManifest, MANIFEST_NAME, type Manifest} from './manifest';
 import {
   readLibrary,
@@ -31,7 +33,11 @@ async function completeFiles(
 ): Promise<WorkRecords> {
   const versions: WorkRecords['versions'] = [];
   for (const version of records.versions) {
-    await ensureRawFile(catalog, version.data);
+    await ensureRawFile(catalog, version.data).catch(error => {
+      throw error instanceof RawFileUnavailableError
+        ? new MissingOriginalError(records.work.data.title, error)
+        : error;
+    });
     versions.push({
       ...version,
       data: await ensureRenderedFiles(catalog, version.data),
