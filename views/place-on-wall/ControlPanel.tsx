@@ -1,7 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {MaxFontScaleContext} from '../../components/Text';
 import {spacing} from '../../helpers/theme';
+import {MAX_OVERLAY_FONT_SCALE} from './overlayText';
 
 interface ControlPanelProps {
   children: ReactNode;
@@ -17,15 +19,17 @@ export function ControlPanel({
 }: ControlPanelProps): ReactElement {
   const maxHeight = useSafeAreaFrame().height * MAX_FRACTION_OF_DISPLAY;
   return (
-    <View style={[styles.column, {maxHeight}]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.column}>
-        {children}
-      </ScrollView>
-      {buttons}
-    </View>
+    <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+      <View style={[styles.column, {maxHeight}]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.column}>
+          {children}
+        </ScrollView>
+        {buttons}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -42,6 +42,7 @@ export function CaptureHeader({
         </View>
         {mode && (
           <SegmentedControl
+            isCompact
             accessibilityLabel={formatMessage(messages.mode)}
             options={MODES.map(value => ({
               value,

@@ -44,6 +44,7 @@ export function ToolRow({
       {lenses.length > 1 && (
         <View style={styles.lenses}>
           <SegmentedControl
+            isCompact
             accessibilityLabel={formatMessage(messages.lens)}
             options={lenses.map(({zoomFactor}, index) => ({
               value: index,

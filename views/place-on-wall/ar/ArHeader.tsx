@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {IconButton} from '../../../components/IconButton';
-import {Text} from '../../../components/Text';
+import {MaxFontScaleContext, Text} from '../../../components/Text';
 import {
   fixedColors,
   MAX_CONTENT_WIDTH_PT,
@@ -15,6 +15,7 @@ import {commonMessages} from '../../../i18n/commonMessages';
 import {useNavigation} from '../../../navigation/useNavigation';
 import type {TrackingIssue} from '../../../wall/tracking';
 import {messages} from '../messages';
+import {MAX_OVERLAY_FONT_SCALE} from '../overlayText';
 import {useAnnouncement} from '../useAnnouncement';
 
 type BannerKind = TrackingIssue | 'interrupted';
@@ -44,8 +45,10 @@ function StatusBanner({kind}: {kind: BannerKind}): ReactElement {
     <Animated.View
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       style={styles.banner}>
-      <Text variant="headline">{title}</Text>
-      <Text variant="caption">{description}</Text>
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        <Text variant="headline">{title}</Text>
+        <Text variant="caption">{description}</Text>
+      </MaxFontScaleContext>
     </Animated.View>
   );
 }

@@ -4,6 +4,7 @@ import {useIntl, type MessageDescriptor} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {LENGTH_UNITS, type LengthUnit} from '../../../catalog/types';
 import {Button} from '../../../components/Button';
+import {getColumnStyle} from '../../../components/forms/FieldRow';
 import {SegmentedField} from '../../../components/forms/SegmentedField';
 import {SheetTitle} from '../../../components/sheets/SheetTitle';
 import {LengthField} from '../../../components/work-fields/DimensionFields';
@@ -26,6 +27,7 @@ interface ReferenceSizeDialogProps {
 }
 
 const FIELD_NAMES = ['height', 'width'] as const;
+const MIN_COLUMN_WIDTH_PT = 96;
 
 /** Reads lengths by the rules of a work's dimensions, except that both are required. */
 export function ReferenceSizeDialog({
@@ -68,7 +70,12 @@ export function ReferenceSizeDialog({
           />
           <View style={styles.row}>
             {FIELD_NAMES.map(name => (
-              <LengthField key={name} name={name} hidesErrorText={false} />
+              <LengthField
+                key={name}
+                name={name}
+                hidesErrorText={false}
+                style={getColumnStyle(MIN_COLUMN_WIDTH_PT)}
+              />
             ))}
           </View>
           <SegmentedField
@@ -81,12 +88,12 @@ export function ReferenceSizeDialog({
               label={formatMessage(commonMessages.cancel)}
               variant="secondary"
               onPress={onClose}
-              style={styles.button}
+              style={getColumnStyle(MIN_COLUMN_WIDTH_PT)}
             />
             <Button
               label={formatMessage(commonMessages.done)}
               onPress={submitForm}
-              style={styles.button}
+              style={getColumnStyle(MIN_COLUMN_WIDTH_PT)}
             />
           </View>
         </>
@@ -96,6 +103,5 @@ export function ReferenceSizeDialog({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
-  button: {flex: 1},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });
