@@ -16,7 +16,6 @@ export const messages = {
   },
   printHint: {
     id: 'documentViewer.printHint',
-    defaultMessage:
-      'Print at 100% or “Actual size” so that the labels line up.',
+    defaultMessage: 'Print at 100% so that the labels line up.',
   },
 } satisfies MessageTable;

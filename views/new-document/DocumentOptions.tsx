@@ -8,10 +8,10 @@ import {ListGroup} from '../../components/lists/ListGroup';
 import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {WorkSummary} from '../../components/works/WorkSummary';
-import {TextButton} from '../../components/TextButton';
 import type {DocumentKind} from '../../studio/documents/types';
 import {BookletEditor} from './BookletEditor';
 import {CertificateFields} from './CertificateFields';
+import {ChangeWorksButton} from './ChangeWorksButton';
 import {LabelFields} from './LabelFields';
 import {messages} from './messages';
 import {OptionsHeader} from './OptionsHeader';
@@ -54,11 +54,7 @@ export function DocumentOptions({
     footer: <SubmitButton kind={kind} />,
   };
   const changeButton = (
-    <TextButton
-      label={formatMessage(messages.change)}
-      accessibilityLabel={formatMessage(messages.changeWorks)}
-      onPress={() => setIsChoosing(true)}
-    />
+    <ChangeWorksButton onPress={() => setIsChoosing(true)} />
   );
 
   if (kind === 'booklet') {

@@ -67,16 +67,18 @@ export function Paywall({onEntitled}: RouteParams['Paywall']): ReactElement {
           }
         />
       }
+      notice={
+        outcome && (
+          <Banner
+            icon={hasFailed ? 'warning' : 'info'}
+            iconColor={hasFailed ? 'danger' : 'text'}
+            title={formatMessage(outcomeTitles[outcome])}
+            description={formatMessage(outcomeDescriptions[outcome])}
+          />
+        )
+      }
       purchaseControls={
         <>
-          {outcome && (
-            <Banner
-              icon={hasFailed ? 'warning' : 'info'}
-              iconColor={hasFailed ? 'danger' : 'text'}
-              title={formatMessage(outcomeTitles[outcome])}
-              description={formatMessage(outcomeDescriptions[outcome])}
-            />
-          )}
           <Button
             label={formatMessage(messages.subscribe)}
             isBusy={isPurchasing}

@@ -6,7 +6,7 @@ export const messages = {
   name: {id: 'presetForm.name', defaultMessage: 'Preset name'},
   nameExample: {
     id: 'presetForm.nameExample',
-    defaultMessage: 'Such as “Small oils”',
+    defaultMessage: 'e.g. Small oils',
   },
   fieldsHint: {
     id: 'presetForm.fieldsHint',
