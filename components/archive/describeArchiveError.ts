@@ -3,6 +3,7 @@ import {formatByteCount} from '../../helpers/formatByteCount';
 import {
   InsufficientSpaceError,
   InvalidArchiveError,
+  MissingOriginalError,
 } from '../../studio/archive/errors';
 import {messages} from './messages';
 
@@ -14,6 +15,11 @@ export function describeArchiveError(
   if (error instanceof InsufficientSpaceError) {
     return intl.formatMessage(messages.insufficientSpace, {
       size: formatByteCount(intl, error.missingBytes),
+    });
+  }
+  if (error instanceof MissingOriginalError) {
+    return intl.formatMessage(messages.missingOriginal, {
+      title: error.workTitle,
     });
   }
   return error instanceof InvalidArchiveError

@@ -19,6 +19,11 @@ export const messages = {
     defaultMessage:
       'There isn’t enough free storage. Free up {size} more, then try again.',
   },
+  missingOriginal: {
+    id: 'archive.missingOriginal',
+    defaultMessage:
+      'An original photo of “{title}” isn’t on this phone. Connect with cloud sync on, or delete that photo, then try again.',
+  },
   damaged: {
     id: 'archive.damaged',
     defaultMessage:

@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {useNavigation} from '../../navigation/useNavigation';
+import {TaskCancelledError} from '../../services/task';
 import {
   useGetStudioStatusQuery,
   usePurchasePlanMutation,
@@ -57,6 +58,10 @@ export function usePurchase(onEntitled?: () => void): Purchase {
     startRestore: () =>
       restorePurchase()
         .unwrap()
-        .then(setOutcome, () => setOutcome('restoreFailed')),
+        .then(setOutcome, error =>
+          setOutcome(
+            error instanceof TaskCancelledError ? null : 'restoreFailed',
+          ),
+        ),
   };
 }
