@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator} from 'react-native';
+import {hasLargeText} from '../../helpers/hasLargeText';
 import {useTheme} from '../../helpers/useTheme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useStoreSelector} from '../../store/hooks';
@@ -36,20 +37,23 @@ export function SyncActivityRow({
     );
   }
   if (remedy === 'retry') {
+    const isStacked = hasLargeText();
+    const retryButton = (
+      <TextButton
+        label={formatMessage(messages.retry)}
+        align={isStacked ? 'left' : 'right'}
+        isDisabled={isRunning}
+        onPress={retrySync}
+      />
+    );
     return (
       <ListRow
         title={title}
         titleColor="warning"
         description={description}
-        trailing={
-          <TextButton
-            label={formatMessage(messages.retry)}
-            align="right"
-            isDisabled={isRunning}
-            onPress={retrySync}
-          />
-        }
-      />
+        trailing={!isStacked && retryButton}>
+        {isStacked && retryButton}
+      </ListRow>
     );
   }
   return (

@@ -68,7 +68,7 @@ export function SyncReview(): ReactElement {
               <WorkSummary
                 image={tile.thumbnail}
                 title={tile.title}
-                details={[tile.inventoryNumber]}
+                description={tile.inventoryNumber ?? undefined}
                 trailing={<Icon name="next" size={16} color="textSecondary" />}
               />
             </Touchable>
