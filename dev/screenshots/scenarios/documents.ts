@@ -95,7 +95,7 @@ export async function showBooklet(session: ScreenshotSession): Promise<void> {
   await session.saveScreenshot('booklet-editor', 'reordered');
   await handle.click();
   await session.saveScreenshot('booklet-editor', 'move-menu');
-  await session.pressControl('Move to the top');
+  await session.pressControl('Move down');
   await runWithSlowTasks(session.page, async () => {
     await session.pressControl('Create PDF');
     await session.waitForText(/^[3-9] of/);
