@@ -36,6 +36,7 @@ const axiosForNode = {
 
 module.exports = {
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/jest/CacheWarmingSequencer.js',
   testTimeout: 60000,
   projects: [
     {
