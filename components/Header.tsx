@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     minWidth: 76,
   },
   trailingSide: {justifyContent: 'flex-end'},
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 });

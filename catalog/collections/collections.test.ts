@@ -41,7 +41,7 @@ it('lists an empty collection without covers', async () => {
   ]);
 });
 
-it('orders names without regard to case and accents', async () => {
+it('lists names alone, ordered without regard to case and accents', async () => {
   await createCollection(catalog, 'figures');
   await createCollection(catalog, 'Drawings');
 

@@ -7,6 +7,7 @@ import {
   type InventoryNumberClash,
 } from '../../catalog/errors';
 import {getDefaultTitle} from '../../catalog/works/getDefaultTitle';
+import {hasDefaultTitle} from '../../catalog/works/hasDefaultTitle';
 import type {WorkDetails} from '../../catalog/works/workDetails';
 import {FormHeader} from '../../components/forms/FormHeader';
 import {FormScreen} from '../../components/forms/FormScreen';
@@ -60,9 +61,8 @@ export function WorkEditor({
   const [clash, setClash] = useState<InventoryNumberClash | null>(null);
 
   // The default title is a placeholder, so that the user need not erase it.
-  const defaultTitle = getDefaultTitle(work.createdAt);
   const initialContent = {
-    fields: {...work, title: work.title === defaultTitle ? '' : work.title},
+    fields: {...work, title: hasDefaultTitle(work) ? '' : work.title},
     collectionIds: collections.map(({id}) => id),
   };
   const initialValues: WorkFormValues = {
@@ -130,7 +130,7 @@ export function WorkEditor({
         <TextRow
           name="title"
           label={formatMessage(fieldMessages.title)}
-          placeholder={defaultTitle}
+          placeholder={getDefaultTitle(work.createdAt)}
           autoCapitalize="words"
         />
         <CaptionFields />
