@@ -192,7 +192,7 @@ export const messages = {
   markHint: {
     id: 'placeOnWall.markHint',
     defaultMessage:
-      'Drag the corners onto something of known size.\nA larger object gives a more accurate result.',
+      'Drag the corners onto something of known size. Larger is more accurate.',
   },
   crossedCorners: {
     id: 'placeOnWall.crossedCorners',

@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.group,
     backgroundColor: fixedColors.overlay,
+    pointerEvents: 'none',
   },
 });

@@ -33,10 +33,9 @@ export function ReferenceEditor({
   const {formatMessage} = useIntl();
   const {corners, size} = draft;
   const isConvex = isConvexQuad(corners);
-  const hint = formatMessage(
-    isConvex ? messages.markHint : messages.crossedCorners,
-  );
-  useAnnouncement(hint);
+  const instruction = formatMessage(messages.markHint);
+  const warning = formatMessage(messages.crossedCorners);
+  useAnnouncement(isConvex ? instruction : warning);
 
   const nextButton = (
     <Button
@@ -48,12 +47,26 @@ export function ReferenceEditor({
   );
   const footer = (
     <ControlPanel>
-      <Text
-        variant="caption"
-        color={isConvex ? 'textSecondary' : 'warning'}
-        align="center">
-        {hint}
-      </Text>
+      {/* The instruction keeps its height under the warning, so that the photo does not resize between drags. */}
+      <View>
+        <Text
+          aria-hidden={!isConvex}
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          style={!isConvex && styles.hidden}>
+          {instruction}
+        </Text>
+        {!isConvex && (
+          <Text
+            variant="caption"
+            color="warning"
+            align="center"
+            style={StyleSheet.absoluteFill}>
+            {warning}
+          </Text>
+        )}
+      </View>
       <Text variant="headline" align="center" style={styles.question}>
         {size
           ? formatEnteredDimensions({...size, depth: null})
@@ -97,6 +110,7 @@ export function ReferenceEditor({
 }
 
 const styles = StyleSheet.create({
+  hidden: {opacity: 0},
   question: {marginTop: spacing.sm},
   kinds: {
     flexDirection: 'row',

@@ -64,7 +64,7 @@ export function WallCamera({
           onBack={onBack}
         />
       }
-      footer={footer}>
+      footer={state.status !== 'failed' && footer}>
       <camera.View
         key={attemptIndex}
         lens={lens}
