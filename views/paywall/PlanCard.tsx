@@ -32,12 +32,9 @@ export function PlanCard({
       })
     : formatMessage(messages.billedMonthly);
 
+  // Large text leaves no room for a price beside the name.
   return hasLargeText() ? (
-    <OptionCard
-      {...cardProps}
-      title={`${name}\n${billedPrice}`}
-      description={description}
-    />
+    <OptionCard {...cardProps} title={name} description={billedPrice} />
   ) : (
     <OptionCard
       {...cardProps}
