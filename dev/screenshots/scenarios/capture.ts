@@ -41,7 +41,8 @@ export async function showGuidance(session: ScreenshotSession): Promise<void> {
   await session.waitForText('AE/AF locked');
   await session.pressControl('Set white balance');
   await session.saveScreenshot('capture', 'eyedropper');
-  await viewfinder.click({position: {x: 160, y: 6}});
+  const width = await viewfinder.evaluate(element => element.clientWidth);
+  await viewfinder.click({position: {x: width / 2, y: 6}});
   await session.waitForText(/\d K$/);
   await session.pressControl('Batch');
   await showCountdown(session);
