@@ -31,10 +31,8 @@ export function BatchReview({
     isError,
     refetch,
   } = useListPendingCapturesQuery({batchId});
-  const {isSaving, saveBatch, discardCapture, requestExit} = useBatchActions(
-    captures,
-    savedWorkIds,
-  );
+  const {isSaving, hasSavedWorks, saveBatch, discardCapture, requestExit} =
+    useBatchActions(captures, savedWorkIds);
   const hasCaptures = captures.length > 0;
   useBackButton(requestExit, hasCaptures);
 
@@ -68,7 +66,8 @@ export function BatchReview({
       }
       title={formatMessage(messages.title)}
       trailing={
-        captures[0]?.source === 'camera' && (
+        captures[0]?.source === 'camera' &&
+        !hasSavedWorks && (
           <IconButton
             icon="camera"
             edge="end"

@@ -13,6 +13,8 @@ import {messages} from './messages';
 
 interface BatchActions {
   isSaving: boolean;
+  /** These works get their shared details when the review ends, so it must not be left another way. */
+  hasSavedWorks: boolean;
   saveBatch(): Promise<void>;
   discardCapture(capture: PendingCapture): Promise<void>;
   requestExit(): Promise<void>;
@@ -80,5 +82,11 @@ export function useBatchActions(
     }
   }
 
-  return {isSaving, saveBatch, discardCapture, requestExit};
+  return {
+    isSaving,
+    hasSavedWorks: savedWorkIds.current.length > 0,
+    saveBatch,
+    discardCapture,
+    requestExit,
+  };
 }
