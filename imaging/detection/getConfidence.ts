@@ -7,7 +7,7 @@ import {clampValue} from './statistics';
 const CUT_OFF_MARGIN_PX = 2;
 
 // Terms of the log odds. docs/detection.md describes how the weights were chosen.
-const BASE_LOG_ODDS = -4.1;
+const BASE_LOG_ODDS = -4.2;
 const SUPPORT_WEIGHT = 8.5;
 const CONTRAST_WEIGHT = 4.5;
 const BACKGROUND_WEIGHT = 1.5;

@@ -15,8 +15,10 @@ export interface RankedQuad extends Candidate {
 const HALF_LUMA_RANGE_LEVELS = 60;
 
 // docs/detection.md describes how the weights were chosen.
-const SHADOW_INSIDE_WEIGHT = 11;
-const SHADOW_OUTSIDE_WEIGHT = 8;
+const SHADOW_RANGE_WEIGHT = 5;
+const OUTER_LUMA_RANGE_WEIGHT = 6;
+const SHADOW_BELOW_WEIGHT = 6;
+const DARKER_BELOW_WEIGHT = 4;
 const INNER_LUMA_RANGE_WEIGHT = 7.5;
 const INNER_STEP_RANGE_WEIGHT = 8;
 const OUTER_TEXTURE_RANGE_WEIGHT = 6;
@@ -27,19 +29,27 @@ const OFF_CENTER_WEIGHT = 17;
 const ELONGATION_WEIGHT = 3.5;
 
 /**
- * Light comes from above, so what looks like a shadow at the top too is a gray frame.
- * A surface that is darker below than above shows that the shadow lies outside the quad.
+ * A cast shadow never borders all four sides, whereas a gray frame does.
+ * A surface that is darker beside one side shows that the shadow lies outside the quad.
  */
 function getShadowCost(sides: SideAppearance[]): number {
   'worklet';
+  const lumaRange = getRange(sides.map(side => side.outerLuma));
+  return (
+    SHADOW_RANGE_WEIGHT * getRange(sides.map(side => side.shadow)) -
+    OUTER_LUMA_RANGE_WEIGHT * saturateValue(lumaRange, HALF_LUMA_RANGE_LEVELS)
+  );
+}
+
+/** Light usually comes from above, so the signs of a shadow count more where they agree with that. */
+function getOverheadShadowCost(sides: SideAppearance[]): number {
+  'worklet';
   const [top, , bottom] = sides;
-  const shadowInside = Math.max(...sides.map(side => side.shadow)) - top.shadow;
-  const shadowOutside =
+  const shadowBelow = Math.max(...sides.map(side => side.shadow)) - top.shadow;
+  const darkening =
     Math.max(0, top.outerLuma - bottom.outerLuma) /
     (top.outerLuma + LUMA_OFFSET_LEVELS);
-  return (
-    SHADOW_INSIDE_WEIGHT * shadowInside - SHADOW_OUTSIDE_WEIGHT * shadowOutside
-  );
+  return SHADOW_BELOW_WEIGHT * shadowBelow - DARKER_BELOW_WEIGHT * darkening;
 }
 
 /** The four sides of a work look alike, unlike those of a quad that mixes edges of different things. */
@@ -85,6 +95,7 @@ function scoreCandidate(candidate: Candidate, image: ColorPlanes): RankedQuad {
   const cost =
     candidate.cost +
     getShadowCost(appearances) +
+    getOverheadShadowCost(appearances) +
     getAsymmetryCost(appearances) +
     getInnerEdgeCost(sides, appearances) +
     getCompositionCost(corners, image);
