@@ -28,7 +28,7 @@ export const STILL_DETECTION_OPTIONS: DetectionOptions = {
 };
 
 export const LIVE_DETECTION_OPTIONS: DetectionOptions = {
-  workingPixelCount: 144 * 108,
+  workingPixelCount: 160 * 120,
   maxSamplesPerAxis: 2,
   minEdgeMagnitude: 4,
   maxLineCount: 32,
