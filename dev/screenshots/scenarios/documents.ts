@@ -84,6 +84,7 @@ export async function showBooklet(session: ScreenshotSession): Promise<void> {
   await session.pressControl('Cover and text');
   await session.saveScreenshot('booklet-editor', 'text');
   await session.pressControl('Page order');
+  await session.saveScreenshot('booklet-editor', 'order');
 
   const handle = session.getControl('Reorder Blue Fern');
   await handle.hover();
