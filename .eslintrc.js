@@ -88,6 +88,13 @@ module.exports = {
   rules: {
     curly: 'error',
     'import/no-duplicates': 'error',
+    'import/order': [
+      'error',
+      {
+        groups: [['builtin', 'external'], 'parent', 'sibling'],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+      },
+    ],
     // File formats and pixel code need bit operations.
     'no-bitwise': 'off',
   },

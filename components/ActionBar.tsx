@@ -6,7 +6,7 @@ import {
   spacing,
   TOUCH_TARGET_PT,
 } from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import {Icon} from './Icon';
 import type {IconName} from './iconPaths';
 import {Text} from './Text';

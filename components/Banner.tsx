@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radii, spacing, type ColorRole} from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import {Icon} from './Icon';
 import type {IconName} from './iconPaths';
 import {Text} from './Text';

@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {radii, spacing, type ColorRole} from '../helpers/theme';
-import {createThemedStyles, useTheme} from '../helpers/useTheme';
+import {createThemedStyles, useActiveTheme} from '../helpers/useActiveTheme';
 import {Icon} from './Icon';
 import type {IconName} from './iconPaths';
 import {Text} from './Text';
@@ -45,7 +45,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useThemedStyles();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const contentColor = CONTENT_COLORS[variant];
   return (
     <Touchable

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {ColorRole} from '../helpers/theme';
-import {useTheme} from '../helpers/useTheme';
+import {useActiveTheme} from '../helpers/useActiveTheme';
 import {ICON_PATHS, type IconName} from './iconPaths';
 
 interface IconProps {
@@ -13,7 +13,7 @@ interface IconProps {
 
 export const Icon = memo(
   ({name, size = 22, color = 'text'}: IconProps): ReactElement => {
-    const {colors} = useTheme();
+    const {colors} = useActiveTheme();
     return (
       <View aria-hidden>
         <Svg width={size} height={size} viewBox="0 0 24 24">

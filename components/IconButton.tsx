@@ -6,7 +6,7 @@ import {
   TOUCH_TARGET_PT,
   type ColorRole,
 } from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import {Icon} from './Icon';
 import type {IconName} from './iconPaths';
 import {Touchable} from './Touchable';

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {radii, spacing} from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';

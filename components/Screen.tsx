@@ -2,8 +2,8 @@ import type {ReactElement, ReactNode, Ref} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_CONTENT_WIDTH_PT, spacing, type ColorRole} from '../helpers/theme';
+import {createThemedStyles, useActiveTheme} from '../helpers/useActiveTheme';
 import {useLayoutSize} from '../helpers/useLayoutSize';
-import {createThemedStyles, useTheme} from '../helpers/useTheme';
 import {Header} from './Header';
 import {KeyboardSafeView} from './KeyboardSafeView';
 import {Divider} from './lists/Divider';
@@ -47,7 +47,7 @@ export function Screen({
   scrollViewRef,
 }: ScreenProps): ReactElement {
   const styles = useThemedStyles();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerSize, handleFooterLayout] = useLayoutSize();

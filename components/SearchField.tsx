@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {hasLargeText} from '../helpers/hasLargeText';
 import {radii, spacing} from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import {commonMessages} from '../i18n/commonMessages';
 import {BareTextInput} from './forms/BareTextInput';
 import {Icon} from './Icon';

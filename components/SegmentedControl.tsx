@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radii, shadows, spacing} from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {fixedColors, radii} from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import {Icon} from './Icon';
 
 /** A round check box that stays visible over any picture. */

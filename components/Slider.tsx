@@ -7,8 +7,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {fixedColors, radii, shadows, TOUCH_TARGET_PT} from '../helpers/theme';
+import {useActiveTheme} from '../helpers/useActiveTheme';
 import {useServices} from '../helpers/useServices';
-import {useTheme} from '../helpers/useTheme';
 import {
   getSliderFraction,
   getSliderValue,
@@ -41,7 +41,7 @@ export function Slider({
   onChangeEnd,
   trackColors,
 }: SliderProps): ReactElement {
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const {haptics} = useServices();
   const travelPt = useSharedValue(0);
   const thumbValue = useSharedValue(value);

@@ -3,14 +3,14 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import type {WorkStatus} from '../catalog/types';
 import {getStatusColor, radii, spacing} from '../helpers/theme';
-import {createThemedStyles, useTheme} from '../helpers/useTheme';
+import {createThemedStyles, useActiveTheme} from '../helpers/useActiveTheme';
 import {statusMessages} from '../i18n/workMessages';
 import {Text} from './Text';
 
 export function StatusChip({status}: {status: WorkStatus}): ReactElement {
   const {formatMessage} = useIntl();
   const styles = useThemedStyles();
-  const dotColor = getStatusColor(status, useTheme());
+  const dotColor = getStatusColor(status, useActiveTheme());
   return (
     <View style={styles.chip}>
       <View

@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {typography, type ColorRole, type TextVariant} from '../helpers/theme';
-import {useTheme} from '../helpers/useTheme';
+import {useActiveTheme} from '../helpers/useActiveTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,7 +30,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const maxFontScale = Math.min(
     useContext(MaxFontScaleContext),
     getMaxFontScale(typography[variant].fontSize),

@@ -1,5 +1,5 @@
-import {savePendingCapture} from '../catalog/captures/savePendingCapture';
 import type {CaptureTarget} from '../catalog/captures/pendingCaptures';
+import {savePendingCapture} from '../catalog/captures/savePendingCapture';
 import {storePhoto} from '../catalog/captures/storePhoto';
 import type {Catalog} from '../catalog/Catalog';
 import {createCollection} from '../catalog/collections/collections';

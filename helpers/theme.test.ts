@@ -1,5 +1,5 @@
 import {wcagContrast} from 'culori';
-import {darkTheme, lightTheme} from './theme';
+import {DARK_THEME, LIGHT_THEME} from './theme';
 
 const TEXT_ROLES = [
   'text',
@@ -10,7 +10,7 @@ const TEXT_ROLES = [
   'warning',
 ];
 
-describe.each([lightTheme, darkTheme])('$name theme', ({colors}) => {
+describe.each([LIGHT_THEME, DARK_THEME])('$name theme', ({colors}) => {
   describe.each(['background', 'surface', 'surfaceRaised'])(
     'on %s',
     surfaceRole => {

@@ -31,22 +31,22 @@ const darkColors: Record<ColorRole, string> = {
   warning: '#FFCC4D',
 };
 
-export interface Theme {
+export interface ColorTheme {
   name: 'light' | 'dark';
   colors: Record<ColorRole, string>;
 }
 
-export const lightTheme: Theme = {name: 'light', colors: lightColors};
-export const darkTheme: Theme = {name: 'dark', colors: darkColors};
+export const LIGHT_THEME: ColorTheme = {name: 'light', colors: lightColors};
+export const DARK_THEME: ColorTheme = {name: 'dark', colors: darkColors};
 
-export type AppearanceSetting = Theme['name'] | 'system';
+export type AppearanceSetting = ColorTheme['name'] | 'system';
 
 export function resolveTheme(
   setting: AppearanceSetting,
   systemScheme: string | null | undefined,
-): Theme {
+): ColorTheme {
   const scheme = setting === 'system' ? systemScheme : setting;
-  return scheme === 'dark' ? darkTheme : lightTheme;
+  return scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Colors that are the same in both themes. */
@@ -106,7 +106,10 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export function getStatusColor(status: WorkStatus, {colors}: Theme): string {
+export function getStatusColor(
+  status: WorkStatus,
+  {colors}: ColorTheme,
+): string {
   return {
     draft: '#9A9A98',
     in_progress: '#D99100',

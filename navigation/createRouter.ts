@@ -1,5 +1,5 @@
 import {createElement, type ComponentType, type ReactElement} from 'react';
-import {darkTheme, type Theme} from '../helpers/theme';
+import {DARK_THEME, type ColorTheme} from '../helpers/theme';
 import type {
   Navigator,
   ScreenAppearance,
@@ -11,7 +11,7 @@ import type {Presentation, Route, RouteName, ScreenRegistry} from './routes';
 export interface Router {
   getPresentation(name: RouteName): Presentation;
   getSectionName(): RouteName;
-  getScreenTheme(name: RouteName, appTheme: Theme): Theme;
+  getScreenTheme(name: RouteName, appTheme: ColorTheme): ColorTheme;
   renderRoute(route: Route): ReactElement;
   showRoot(name: RouteName): Promise<void>;
   /** Opens a section, a pushed screen or a modal from the screen `openerId`. */
@@ -24,7 +24,7 @@ export interface Router {
   ): Promise<void>;
 }
 
-export function getScreenAppearance(theme: Theme): ScreenAppearance {
+export function getScreenAppearance(theme: ColorTheme): ScreenAppearance {
   return {
     backgroundColor: theme.colors.background,
     isDark: theme.name === 'dark',
@@ -34,7 +34,7 @@ export function getScreenAppearance(theme: Theme): ScreenAppearance {
 export function createRouter(
   navigator: Navigator,
   registry: ScreenRegistry,
-  getAppTheme: () => Theme,
+  getAppTheme: () => ColorTheme,
 ): Router {
   let sectionName: RouteName = 'Library';
 
@@ -53,7 +53,7 @@ export function createRouter(
     getSectionName: () => sectionName,
 
     getScreenTheme: (name, appTheme) =>
-      registry[name].isAlwaysDark ? darkTheme : appTheme,
+      registry[name].isAlwaysDark ? DARK_THEME : appTheme,
 
     // `RouteArguments` has already matched the parameters to the route's name.
     renderRoute: ({name, params}) =>

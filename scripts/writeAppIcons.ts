@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import sharp, {type Sharp} from 'sharp';
-import {darkTheme, lightTheme} from '../helpers/theme';
+import {DARK_THEME, LIGHT_THEME} from '../helpers/theme';
 
 interface MarkColors {
   text: string;
@@ -71,11 +71,11 @@ async function writeIosIcons(): Promise<void> {
   const grayscaleColors = {text: '#FFFFFF', accent: '#B3B3B3'};
 
   // The App Store rejects a default icon that has an alpha channel.
-  await renderMark(lightTheme.colors, ICON_VIEWPORT, IOS_ICON_SIZE_PX)
-    .flatten({background: lightTheme.colors.background})
+  await renderMark(LIGHT_THEME.colors, ICON_VIEWPORT, IOS_ICON_SIZE_PX)
+    .flatten({background: LIGHT_THEME.colors.background})
     .toFile(`${outputDirectory}/light.png`);
   // iOS supplies the dark icon's background.
-  await renderMark(darkTheme.colors, ICON_VIEWPORT, IOS_ICON_SIZE_PX).toFile(
+  await renderMark(DARK_THEME.colors, ICON_VIEWPORT, IOS_ICON_SIZE_PX).toFile(
     `${outputDirectory}/dark.png`,
   );
   await renderMark(grayscaleColors, ICON_VIEWPORT, IOS_ICON_SIZE_PX)
@@ -86,7 +86,7 @@ async function writeIosIcons(): Promise<void> {
 async function writeIosLaunchMarks(): Promise<void> {
   const outputDirectory = `${IOS_ASSET_CATALOG}/LaunchMark.imageset`;
   const viewport = IOS_LAUNCH_SIZE_PT / LAUNCH_POINTS_PER_UNIT;
-  for (const {name, colors} of [lightTheme, darkTheme]) {
+  for (const {name, colors} of [LIGHT_THEME, DARK_THEME]) {
     for (const scale of [2, 3]) {
       await renderMark(colors, viewport, IOS_LAUNCH_SIZE_PT * scale).toFile(
         `${outputDirectory}/${name}@${scale}x.png`,
@@ -99,13 +99,13 @@ async function writeAndroidIcons(): Promise<void> {
   await writeFile(
     `${ANDROID_SOURCE_SET}/res/drawable/ic_launcher_foreground.xml`,
     createVectorDrawable(
-      lightTheme.colors,
+      LIGHT_THEME.colors,
       ADAPTIVE_ICON_VIEWPORT,
       ADAPTIVE_ICON_SIZE_DP,
     ),
   );
-  await renderMark(lightTheme.colors, ICON_VIEWPORT, PLAY_STORE_ICON_SIZE_PX)
-    .flatten({background: lightTheme.colors.background})
+  await renderMark(LIGHT_THEME.colors, ICON_VIEWPORT, PLAY_STORE_ICON_SIZE_PX)
+    .flatten({background: LIGHT_THEME.colors.background})
     .toFile(`${ANDROID_SOURCE_SET}/ic_launcher-playstore.png`);
 }
 

@@ -2,12 +2,12 @@ import {once} from 'node:events';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {createTestDatabase} from '../test/sync/createTestDatabase';
 import {
   ProtocolClient,
   createRecords,
   hashContents,
 } from '../test/sync/ProtocolClient';
-import {createTestDatabase} from '../test/sync/createTestDatabase';
 import {spawnServer} from '../test/sync/spawnServer';
 
 let database;

@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import {createTestDatabase} from '../test/sync/createTestDatabase';
 import {
   ProtocolClient,
   createRecord,
@@ -7,11 +8,10 @@ import {
   getTimestamp,
   hashContents,
 } from '../test/sync/ProtocolClient';
-import {createTestDatabase} from '../test/sync/createTestDatabase';
 import {readConfig} from './config';
-import {FileVolume} from './postgres/FileVolume';
 import {collectGarbage} from './postgres/collectGarbage';
 import {openDatabase} from './postgres/database';
+import {FileVolume} from './postgres/FileVolume';
 import {startServer} from './startServer';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,12 +1,12 @@
 import {sql} from 'kysely';
 import {type ServerConfig, StartupError} from './config';
 import {createApp} from './http/createApp';
+import {collectGarbage} from './postgres/collectGarbage';
+import {migrateDatabase, openDatabase} from './postgres/database';
 import {FileVolume} from './postgres/FileVolume';
 import {PostgresFileStore} from './postgres/PostgresFileStore';
 import {PostgresLibraryStore} from './postgres/PostgresLibraryStore';
 import {PostgresRecordStore} from './postgres/PostgresRecordStore';
-import {collectGarbage} from './postgres/collectGarbage';
-import {migrateDatabase, openDatabase} from './postgres/database';
 
 /** Short, so that a server that restarts often still deletes expired files. */
 const FIRST_GARBAGE_COLLECTION_DELAY_MS = 5 * 60 * 1000;

@@ -1,6 +1,6 @@
 import {AppState} from 'react-native';
-import {startEntitlementVerification} from './entitlement';
 import type {AppContext} from './AppContext';
+import {startEntitlementVerification} from './entitlement';
 import {startSync} from './startSync';
 import {startCatalogCleanup} from './storage';
 import type {AppStore} from './store';

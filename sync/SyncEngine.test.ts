@@ -1,13 +1,13 @@
 import {ensureRawFile} from '../catalog/images/ensureFiles';
 import {findWorkDetails} from '../catalog/works/workDetails';
 import {addWork} from '../test/createTestCatalog';
-import {ProtocolClient, createRecord} from '../test/sync/ProtocolClient';
 import {
   createDevicePair,
   createTestDevice,
   listAllRecords,
   runCycles,
 } from '../test/sync/createTestDevice';
+import {ProtocolClient, createRecord} from '../test/sync/ProtocolClient';
 import {startMemoryServer} from '../test/sync/startMemoryServer';
 import {deleteCloudCopy, findRecoveryKey} from './cloudLibrary';
 import {RemoteFilesError} from './errors';

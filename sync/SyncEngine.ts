@@ -1,22 +1,22 @@
 import {Mutex} from 'async-mutex';
 import type {RemoteLibrary} from '../catalog/Catalog';
 import {listRemotePaths} from '../catalog/files/listRemotePaths';
-import type {SyncDependencies} from './SyncDependencies';
-import {
-  INITIAL_SYNC_STATUS,
-  type SyncStatus,
-  readStoredStatus,
-} from './SyncStatus';
-import {FileState, type SyncSession} from './cycle/SyncSession';
 import {downloadFile} from './cycle/downloadFiles';
 import {retryInvalidRecords} from './cycle/pullChanges';
 import {runSyncCycle} from './cycle/runSyncCycle';
+import {FileState, type SyncSession} from './cycle/SyncSession';
 import {OfflineError, SyncDisabledError, classifyProblem} from './errors';
 import {
   ensureFirstRegistration,
   finishKeyReplacement,
   openAuthorizedTransport,
 } from './registration';
+import type {SyncDependencies} from './SyncDependencies';
+import {
+  INITIAL_SYNC_STATUS,
+  type SyncStatus,
+  readStoredStatus,
+} from './SyncStatus';
 
 export interface SyncSettings {
   isEnabled: boolean;

@@ -1,8 +1,8 @@
 import {createCollection} from '../catalog/collections/collections';
-import {MemorySyncStore} from '../test/sync/MemorySyncStore';
 import {createTestDevice} from '../test/sync/createTestDevice';
-import {SyncScheduler} from './SyncScheduler';
+import {MemorySyncStore} from '../test/sync/MemorySyncStore';
 import {HttpStatusError} from './errors';
+import {SyncScheduler} from './SyncScheduler';
 
 let device;
 let scheduler;

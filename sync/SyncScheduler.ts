@@ -1,6 +1,6 @@
+import {HttpStatusError} from './errors';
 import type {SyncEngine} from './SyncEngine';
 import {hasSendableRecords} from './SyncStatus';
-import {HttpStatusError} from './errors';
 
 const COMMIT_THROTTLE_MS = 500;
 const POLL_INTERVAL_MS = 60_000;

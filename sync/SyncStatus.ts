@@ -1,6 +1,6 @@
 import type {Catalog} from '../catalog/Catalog';
-import type {SyncProgress} from './cycle/SyncSession';
 import type {PushOutcome} from './cycle/pushChanges';
+import type {SyncProgress} from './cycle/SyncSession';
 import type {SyncProblem} from './errors';
 import {type RecoveryKeyState, readCheckpoint} from './storage/checkpoint';
 import {countInvalidRecords} from './storage/invalidRecords';

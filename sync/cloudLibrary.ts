@@ -1,6 +1,5 @@
 import {listRemotePaths} from '../catalog/files/listRemotePaths';
 import {getFileHash} from '../catalog/files/paths';
-import type {SyncEngine} from './SyncEngine';
 import {pullChanges} from './cycle/pullChanges';
 import {RemoteFilesError, hasStatusCode} from './errors';
 import {formatRecoveryKey} from './protocol/recoveryKey';
@@ -12,6 +11,7 @@ import {
 } from './registration';
 import {readCheckpoint, updateCheckpoint} from './storage/checkpoint';
 import {readRecoveryKey} from './storage/credentials';
+import type {SyncEngine} from './SyncEngine';
 
 export interface LibraryAddress {
   serverUrl: string;

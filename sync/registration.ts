@@ -1,4 +1,3 @@
-import type {SyncDependencies} from './SyncDependencies';
 import {InvalidResponseError, MissingCredentialsError} from './errors';
 import {
   type RecoveryKeyState,
@@ -12,6 +11,7 @@ import {
   writeRecoveryKey,
 } from './storage/credentials';
 import {markAllUnsent} from './storage/unsentRecords';
+import type {SyncDependencies} from './SyncDependencies';
 import type {SyncTransport, TransportOptions} from './transport/SyncTransport';
 
 type ServerOptions = Omit<TransportOptions, 'token'>;

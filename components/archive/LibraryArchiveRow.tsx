@@ -6,8 +6,8 @@ import {commonMessages} from '../../i18n/commonMessages';
 import {TaskCancelledError, type TaskProgress} from '../../services/task';
 import {useExportLibraryMutation} from '../../store/archive';
 import {RowContent} from '../lists/RowContent';
-import {ProgressBar} from '../ProgressBar';
 import {StudioRow} from '../studio/StudioRow';
+import {TaskProgressBar} from '../TaskProgressBar';
 import {TextButton} from '../TextButton';
 import {useToasts} from '../toasts/useToasts';
 import {describeArchiveError} from './describeArchiveError';
@@ -78,7 +78,7 @@ export function LibraryArchiveRow(): ReactElement {
           onPress={abortTask}
         />
       }>
-      <ProgressBar accessibilityLabel={title} progress={progress} />
+      <TaskProgressBar accessibilityLabel={title} progress={progress} />
     </RowContent>
   );
 }

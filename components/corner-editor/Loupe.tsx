@@ -1,7 +1,7 @@
 import {Circle, Group, Path} from '@shopify/react-native-skia';
 import type {ReactElement, ReactNode} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
-import {darkTheme, fixedColors} from '../../helpers/theme';
+import {DARK_THEME, fixedColors} from '../../helpers/theme';
 import type {Size} from '../../imaging/types';
 import {getLoupeCenter, LOUPE_RADIUS_PT} from './editorLayout';
 import {getHandleCenter} from './handles';
@@ -55,7 +55,7 @@ export function Loupe({
         cx={0}
         cy={0}
         r={LOUPE_RADIUS_PT}
-        color={darkTheme.colors.background}
+        color={DARK_THEME.colors.background}
       />
       <Group clip={LENS_CLIP}>
         <Group transform={contentTransform}>
@@ -64,7 +64,7 @@ export function Loupe({
             path={outlinePath}
             style="stroke"
             strokeWidth={1 / MAGNIFICATION}
-            color={darkTheme.colors.accent}
+            color={DARK_THEME.colors.accent}
           />
         </Group>
       </Group>

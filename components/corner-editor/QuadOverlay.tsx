@@ -1,7 +1,7 @@
 import {Circle, Group, Path, RoundedRect} from '@shopify/react-native-skia';
 import type {ReactElement} from 'react';
 import {useDerivedValue} from 'react-native-reanimated';
-import {darkTheme, fixedColors} from '../../helpers/theme';
+import {DARK_THEME, fixedColors} from '../../helpers/theme';
 import {FULL_FRAME, type Quad} from '../../imaging/types';
 import {getViewCorners, type EditorLayout} from './editorLayout';
 import {getHandleCenter, type Drag, type Handle} from './handles';
@@ -13,7 +13,7 @@ const CORNER_RADIUS_PT = 13;
 const EDGE_GRIP = {x: -12, y: -2.5, width: 24, height: 5, r: 2.5};
 const OUTSIDE_COLOR = 'rgba(0, 0, 0, 0.3)';
 const CORNER_COLOR = 'rgba(255, 255, 255, 0.2)';
-const ACTIVE_COLOR = darkTheme.colors.accent;
+const ACTIVE_COLOR = DARK_THEME.colors.accent;
 const ACTIVE_CORNER_COLOR = `${ACTIVE_COLOR}99`;
 /** Drawn under white lines, so that they show on white paper. */
 export const CONTRAST_COLOR = 'rgba(0, 0, 0, 0.5)';

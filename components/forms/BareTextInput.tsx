@@ -1,7 +1,7 @@
 import type {ReactElement, Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {TOUCH_TARGET_PT, typography} from '../../helpers/theme';
-import {createThemedStyles, useTheme} from '../../helpers/useTheme';
+import {createThemedStyles, useActiveTheme} from '../../helpers/useActiveTheme';
 import {getMaxFontScale} from '../Text';
 
 export interface BareTextInputProps extends TextInputProps {
@@ -16,7 +16,7 @@ export function BareTextInput({
   ...inputProps
 }: BareTextInputProps): ReactElement {
   const styles = useThemedStyles();
-  const theme = useTheme();
+  const theme = useActiveTheme();
   return (
     <TextInput
       keyboardAppearance={theme.name}

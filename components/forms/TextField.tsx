@@ -2,7 +2,7 @@ import {useField, type FieldHelperProps} from 'formik';
 import {memo, useState, type ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {BareTextInput, type BareTextInputProps} from './BareTextInput';
 import {FieldFrame} from './FieldFrame';
 

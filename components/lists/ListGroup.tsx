@@ -7,7 +7,7 @@ import {
 } from 'react';
 import {View} from 'react-native';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {Text} from '../Text';
 import {Divider} from './Divider';
 

@@ -7,7 +7,7 @@ import {
   radii,
   shadows,
 } from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {Touchable} from '../Touchable';
 import {RowContent} from './RowContent';
 

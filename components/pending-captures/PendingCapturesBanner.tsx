@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useListPendingCapturesQuery} from '../../store/pendingCaptures';
 import {Button} from '../Button';

@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {MOTION_DURATION_MS, radii, shadows, spacing} from '../../helpers/theme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {useServices} from '../../helpers/useServices';
-import {createThemedStyles} from '../../helpers/useTheme';
 import {ReorderHandle} from './ReorderHandle';
 import type {DragState} from './useDragState';
 

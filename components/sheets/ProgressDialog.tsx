@@ -1,11 +1,11 @@
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator} from 'react-native';
-import {useTheme} from '../../helpers/useTheme';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {TaskControl, TaskProgress} from '../../services/task';
 import {Button} from '../Button';
-import {ProgressBar} from '../ProgressBar';
+import {TaskProgressBar} from '../TaskProgressBar';
 import {SheetTitle} from './SheetTitle';
 
 interface ProgressDialogProps {
@@ -19,7 +19,7 @@ export function ProgressDialog({
   onStart,
 }: ProgressDialogProps): ReactElement {
   const {formatMessage} = useIntl();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const [abortController] = useState(() => new AbortController());
   const [progress, setProgress] = useState<TaskProgress>({
     completedCount: 0,
@@ -51,7 +51,7 @@ export function ProgressDialog({
         }
       />
       {hasSteps ? (
-        <ProgressBar accessibilityLabel={title} progress={progress} />
+        <TaskProgressBar accessibilityLabel={title} progress={progress} />
       ) : (
         <ActivityIndicator aria-label={title} color={colors.accent} />
       )}

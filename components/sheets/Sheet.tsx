@@ -23,7 +23,7 @@ import {
   radii,
   spacing,
 } from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useBackButton} from '../../navigation/useBackButton';
 import {KeyboardSafeView} from '../KeyboardSafeView';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {G, Path, Rect} from 'react-native-svg';
-import {useTheme} from '../../helpers/useTheme';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 
 /** Three blank pictures, with the corner marks around the middle one. */
 export function FramesIllustration(): ReactElement {
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   return (
     <View aria-hidden>
       <Svg width={220} height={112} viewBox="0 0 220 112">

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 
 interface SkeletonProps {

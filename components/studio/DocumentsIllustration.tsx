@@ -8,12 +8,12 @@ import {
 } from 'react-native';
 import {
   fixedColors,
-  lightTheme,
+  LIGHT_THEME,
   radii,
   shadows,
   spacing,
 } from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import blueFern from '../pictures/blue-fern.jpg';
 import harborDusk from '../pictures/harbor-dusk.jpg';
 import redField from '../pictures/red-field.jpg';
@@ -85,7 +85,7 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
     height: 5,
     marginTop: spacing.md,
     marginBottom: spacing.sm,
-    backgroundColor: lightTheme.colors.text,
+    backgroundColor: LIGHT_THEME.colors.text,
   },
   portrait: {width: 50, height: 66},
   landscape: {width: 80, height: 60},
@@ -93,7 +93,7 @@ const useThemedStyles = createThemedStyles(({colors}) => ({
     width: 72,
     height: 2,
     marginTop: 6,
-    backgroundColor: lightTheme.colors.track,
+    backgroundColor: LIGHT_THEME.colors.track,
   },
   firstLine: {marginTop: spacing.sm},
   lastLine: {width: 56},

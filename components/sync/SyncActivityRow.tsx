@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator} from 'react-native';
 import {hasLargeText} from '../../helpers/hasLargeText';
-import {useTheme} from '../../helpers/useTheme';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useStoreSelector} from '../../store/hooks';
 import {useRetrySyncMutation} from '../../store/sync';
 import {selectSyncStatus} from '../../store/syncStatus';
 import {ListRow} from '../lists/ListRow';
-import {ProgressBar} from '../ProgressBar';
+import {TaskProgressBar} from '../TaskProgressBar';
 import {TextButton} from '../TextButton';
 import type {SyncActivity} from './describeSyncStatus';
 import {messages} from './messages';
@@ -20,7 +20,7 @@ export function SyncActivityRow({
   remedy,
 }: SyncActivity): ReactElement {
   const {formatMessage} = useIntl();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const {openScreen} = useNavigation();
   const {isRunning} = useStoreSelector(selectSyncStatus);
   const [retrySync] = useRetrySyncMutation();
@@ -65,7 +65,7 @@ export function SyncActivityRow({
         !progress && <ActivityIndicator color={colors.textSecondary} />
       }>
       {progress && (
-        <ProgressBar accessibilityLabel={title} progress={progress} />
+        <TaskProgressBar accessibilityLabel={title} progress={progress} />
       )}
     </ListRow>
   );

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
-  darkTheme,
+  DARK_THEME,
   MAX_CONTENT_WIDTH_PT,
   radii,
   shadows,
   spacing,
 } from '../../helpers/theme';
-import {ThemeContext} from '../../helpers/useTheme';
+import {ThemeContext} from '../../helpers/useActiveTheme';
 import type {Toast} from '../../store/toast';
 import {Icon} from '../Icon';
 import {MaxFontScaleContext, Text} from '../Text';
@@ -24,7 +24,7 @@ const MAX_FONT_SCALE = 1.5;
 /** Dark in both themes, so that it stands out from the screen. */
 export function ToastCard({toast}: {toast: Toast}): ReactElement {
   return (
-    <ThemeContext value={darkTheme}>
+    <ThemeContext value={DARK_THEME}>
       <MaxFontScaleContext value={MAX_FONT_SCALE}>
         <View style={styles.card}>
           <Icon {...TONE_ICONS[toast.tone]} />
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.group,
-    backgroundColor: darkTheme.colors.surfaceRaised,
+    backgroundColor: DARK_THEME.colors.surfaceRaised,
     boxShadow: shadows.floating,
   },
   message: {flex: 1},

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {filterSuggestions} from '../../catalog/works/suggestions';
 import {normalizeTags, splitAtTagSeparators} from '../../catalog/works/tags';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {useListSuggestionsQuery} from '../../store/works';
 import {Chip} from '../Chip';
 import {BareTextInput} from '../forms/BareTextInput';

@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {LENGTH_UNITS, type LengthUnit} from '../../catalog/types';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {unitMessages} from '../../i18n/workMessages';
 import {FieldFrame} from '../forms/FieldFrame';
 import {Icon} from '../Icon';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import type {ImageVersion, Thumbnail} from '../../catalog/types';
 import {shadows} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import type {Size} from '../../imaging/types';
 import {ImagePlaceholder, RenderedImage} from './RenderedImage';
 

@@ -1,4 +1,6 @@
 import {parse} from 'papaparse';
+import {createOutputTags} from '../../imaging/files/outputTags';
+import {encodePixels} from '../../imaging/rendering/encodePixels';
 import {addWork} from '../../test/createTestCatalog';
 import {
   createExportCatalog,
@@ -10,8 +12,6 @@ import {
   readMetadata,
 } from '../../test/photos/createPhoto';
 import {createTestImageProcessor} from '../../test/photos/createTestImageProcessor';
-import {encodePixels} from '../../imaging/rendering/encodePixels';
-import {createOutputTags} from '../../imaging/files/outputTags';
 import {createCaptionXmp} from '../createCaptionXmp';
 import {exportSubmission} from './exportSubmission';
 import {DEFAULT_SUBMISSION_SETTINGS} from './submissionSettings';

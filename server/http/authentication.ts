@@ -1,8 +1,8 @@
 import type {FastifyInstance} from 'fastify';
 import {ProtocolError} from '../../sync/protocol/ProtocolError';
 import {COMMIT_ID_HEADER} from '../../sync/protocol/types';
-import type {Caller, SyncStore} from '../SyncStore';
 import {hashText} from '../secrets';
+import type {Caller, SyncStore} from '../SyncStore';
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -1,8 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
 import createFastify, {type FastifyError, type FastifyInstance} from 'fastify';
 import {ProtocolError} from '../../sync/protocol/ProtocolError';
-import type {SyncStore} from '../SyncStore';
 import type {HttpConfig} from '../config';
+import type {SyncStore} from '../SyncStore';
 import {requireAuthentication} from './authentication';
 import {addFileRoutes} from './fileRoutes';
 import {addLibraryRoutes, addRegistrationRoute} from './libraryRoutes';

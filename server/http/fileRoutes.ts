@@ -1,11 +1,11 @@
+import type {FastifyInstance} from 'fastify';
 import {createHash} from 'node:crypto';
 import type {Readable} from 'node:stream';
-import type {FastifyInstance} from 'fastify';
-import {ProtocolError} from '../../sync/protocol/ProtocolError';
 import {MAX_FILE_BYTES} from '../../sync/protocol/limits';
+import {ProtocolError} from '../../sync/protocol/ProtocolError';
 import {FILE_CONTENT_TYPE} from '../../sync/protocol/types';
-import type {SyncStore} from '../SyncStore';
 import {assertWithinQuota} from '../quota';
+import type {SyncStore} from '../SyncStore';
 import {fileSchema} from './schemas';
 
 const FILE_ROUTE = '/sync/files/:sha256';

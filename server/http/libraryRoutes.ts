@@ -4,13 +4,13 @@ import type {
   RegisterRequest,
   RegisterResponse,
 } from '../../sync/protocol/types';
-import type {LibraryStore} from '../SyncStore';
 import {
   createRecoveryKey,
   createToken,
   hashRecoveryKey,
   hashText,
 } from '../secrets';
+import type {LibraryStore} from '../SyncStore';
 import {deviceSchema, registerSchema} from './schemas';
 
 export function addRegistrationRoute(

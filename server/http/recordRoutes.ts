@@ -1,10 +1,10 @@
 import type {FastifyInstance} from 'fastify';
-import {ProtocolError} from '../../sync/protocol/ProtocolError';
 import {
   MAX_PULL_RECORD_COUNT,
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORD_COUNT,
 } from '../../sync/protocol/limits';
+import {ProtocolError} from '../../sync/protocol/ProtocolError';
 import type {PushedRecord} from '../../sync/protocol/types';
 import type {RecordStore} from '../SyncStore';
 import {pullSchema, pushSchema} from './schemas';

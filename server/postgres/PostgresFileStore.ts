@@ -2,10 +2,10 @@ import {createReadStream, createWriteStream} from 'node:fs';
 import fs from 'node:fs/promises';
 import type {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
-import type {FileStore} from '../SyncStore';
 import {assertWithinQuota} from '../quota';
-import type {FileVolume} from './FileVolume';
+import type {FileStore} from '../SyncStore';
 import {type Database, runWithLibraryLock} from './database';
+import type {FileVolume} from './FileVolume';
 
 export class PostgresFileStore implements FileStore {
   constructor(

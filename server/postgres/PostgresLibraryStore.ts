@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import type {Device} from '../../sync/protocol/types';
 import type {Caller, LibraryStore} from '../SyncStore';
-import type {FileVolume} from './FileVolume';
 import {type Database, runWithLibraryLock} from './database';
+import type {FileVolume} from './FileVolume';
 
 /** Keeps most requests from writing to the devices table. */
 const LAST_SEEN_RESOLUTION_MS = 60_000;

@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
+import {randomUUID} from 'node:crypto';
 import type {StoredRecord} from '../../sync/protocol/conflictRule';
 import {toPulledRecord} from '../../sync/protocol/records';
 import type {
@@ -8,10 +8,10 @@ import type {
   PushedRecord,
 } from '../../sync/protocol/types';
 import {PushPlan, type RecordWrite} from '../PushPlan';
-import type {Caller, RecordStore} from '../SyncStore';
 import {assertWithinQuota} from '../quota';
-import {findFileHashes, restartRetention} from './PostgresFileStore';
+import type {Caller, RecordStore} from '../SyncStore';
 import {type Database, type RecordRow, runWithLibraryLock} from './database';
+import {findFileHashes, restartRetention} from './PostgresFileStore';
 
 /** A page ends with the record that reaches this much data, which bounds its memory. */
 const PAGE_DATA_BYTES = 8 * 1024 * 1024;

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
-import type {FileVolume} from './FileVolume';
 import {type Database, runWithLibraryLock} from './database';
+import type {FileVolume} from './FileVolume';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FILE_RETENTION_MS = 30 * DAY_MS;

@@ -1,9 +1,9 @@
 import type {PulledRecord} from '../protocol/types';
 import {type Checkpoint, readCheckpoint} from '../storage/checkpoint';
 import {listInvalidRecords} from '../storage/invalidRecords';
-import type {SyncSession} from './SyncSession';
 import {applyRemoteRecord} from './applyRemoteRecord';
 import {commitChanges} from './commitChanges';
+import type {SyncSession} from './SyncSession';
 
 function applyPage(
   session: SyncSession,

@@ -15,11 +15,11 @@ import {
   listUnsentRecords,
   markApplied,
 } from '../storage/unsentRecords';
-import {FileUploader, type UploadOutcome} from './FileUploader';
-import type {SyncSession} from './SyncSession';
 import {applyRemoteRecord} from './applyRemoteRecord';
 import {commitChanges} from './commitChanges';
+import {FileUploader, type UploadOutcome} from './FileUploader';
 import {acceptPurge, repairThumbnail} from './repairMissingFiles';
+import type {SyncSession} from './SyncSession';
 
 /** A photo is restorable only once its record is pushed, so records do not wait for many uploads. */
 const MAX_FILE_RECORDS_PER_BATCH = 10;

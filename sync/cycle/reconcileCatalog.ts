@@ -10,8 +10,8 @@ import {
   purgeConflictRecord,
   selectConflictsWithoutCopy,
 } from '../storage/conflictRecords';
-import type {SyncSession} from './SyncSession';
 import {commitChanges} from './commitChanges';
+import type {SyncSession} from './SyncSession';
 
 /** Applies the rules that span several records. It needs a complete pull, since records arrive in any order. */
 export function reconcileCatalog(session: SyncSession): Promise<void> {

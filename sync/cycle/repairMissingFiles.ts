@@ -2,8 +2,8 @@ import {ensureThumbnail} from '../../catalog/images/ensureFiles';
 import {getData} from '../../catalog/records/readRecords';
 import {purgeRecords} from '../../catalog/records/writeRecords';
 import type {RecordKey} from '../protocol/types';
-import type {SyncSession} from './SyncSession';
 import {commitChanges} from './commitChanges';
+import type {SyncSession} from './SyncSession';
 
 /** Renders a version's lost thumbnail from its raw file. Returns false on failure, and a later cycle tries again. */
 export async function repairThumbnail(

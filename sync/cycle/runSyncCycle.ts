@@ -1,12 +1,12 @@
 import {hasStatusCode} from '../errors';
 import {updateCheckpoint} from '../storage/checkpoint';
 import {markAllUnsent} from '../storage/unsentRecords';
-import type {SyncSession} from './SyncSession';
 import {commitChanges} from './commitChanges';
 import {downloadRemoteFiles} from './downloadFiles';
 import {pullChanges} from './pullChanges';
 import {type PushOutcome, pushChanges} from './pushChanges';
 import {reconcileCatalog} from './reconcileCatalog';
+import type {SyncSession} from './SyncSession';
 
 /**
  * Pulls, pushes, and then downloads thumbnails before originals, so that the Library is usable early.

@@ -3,7 +3,7 @@ import type {SecureStorage} from '../../services/SecureStorage';
 const CREDENTIALS_SECRET = 'syncCredentials';
 const RECOVERY_KEY_SECRET = 'syncRecoveryKey';
 
-export interface Credentials {
+export interface SyncCredentials {
   /** The only server that may receive `token`. */
   serverUrl: string;
   deviceId: string;
@@ -12,7 +12,7 @@ export interface Credentials {
 
 export async function readCredentials(
   storage: SecureStorage,
-): Promise<Credentials | null> {
+): Promise<SyncCredentials | null> {
   const json = await storage.readSecret(CREDENTIALS_SECRET);
   return json === null ? null : JSON.parse(json);
 }
@@ -20,7 +20,7 @@ export async function readCredentials(
 /** A phone that is restored from this one's backup must not share its device ID. */
 export function writeCredentials(
   storage: SecureStorage,
-  credentials: Credentials,
+  credentials: SyncCredentials,
 ): Promise<void> {
   return storage.writeSecret(CREDENTIALS_SECRET, JSON.stringify(credentials), {
     isThisDeviceOnly: true,

@@ -17,7 +17,6 @@ import {
   type RegisterRequest,
   type RegisterResponse,
 } from '../protocol/types';
-import type {SyncTransport, TransportOptions} from './SyncTransport';
 import {
   devicesResponseSchema,
   pullResponseSchema,
@@ -25,6 +24,7 @@ import {
   recoveryKeyResponseSchema,
   registerResponseSchema,
 } from './responseSchemas';
+import type {SyncTransport, TransportOptions} from './SyncTransport';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 

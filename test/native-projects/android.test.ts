@@ -1,7 +1,7 @@
+import {strFromU8, unzipSync} from 'fflate';
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {strFromU8, unzipSync} from 'fflate';
-import {darkTheme, lightTheme} from '../../helpers/theme';
+import {DARK_THEME, LIGHT_THEME} from '../../helpers/theme';
 import {dependencies} from '../../package.json';
 import {
   findMatches,
@@ -102,8 +102,8 @@ describe('files', () => {
   });
 
   it.each([
-    ['values', lightTheme],
-    ['values-night', darkTheme],
+    ['values', LIGHT_THEME],
+    ['values-night', DARK_THEME],
   ])('%s/colors.xml matches the theme', (directory, {colors}) => {
     const entries = findElements(
       `${SOURCE_SET}/res/${directory}/colors.xml`,

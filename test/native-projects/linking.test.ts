@@ -1,8 +1,8 @@
+import {create as createFont} from '@cantoo/fontkit';
 import {execFileSync} from 'node:child_process';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
-import {create as createFont} from '@cantoo/fontkit';
-import {dependencies} from '../../package.json';
 import {typography} from '../../helpers/theme';
+import {dependencies} from '../../package.json';
 import bundledFonts from '../../services/native/bundledFonts.json';
 import {findMatches, readText, resolveProjectPath} from './projectFiles';
 

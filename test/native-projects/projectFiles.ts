@@ -1,6 +1,6 @@
+import {DOMParser, onWarningStopParsing} from '@xmldom/xmldom';
 import {readdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
-import {DOMParser, onWarningStopParsing} from '@xmldom/xmldom';
 import {parse as parsePlist} from 'plist';
 
 export function resolveProjectPath(...segments) {

@@ -13,11 +13,11 @@ const {
   JsiSkImage,
 } = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkImage');
 const {
-  JsiSkSurface,
-} = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface');
-const {
   JsiSkRuntimeEffect,
 } = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkRuntimeEffect');
+const {
+  JsiSkSurface,
+} = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface');
 const {disableColorManagement} = require('./disableColorManagement');
 const {encodeWithoutProfile} = require('./encodeWithoutProfile');
 

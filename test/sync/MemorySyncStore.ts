@@ -1,15 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {Readable} from 'node:stream';
 import {PushPlan} from '../../server/PushPlan';
+import {assertWithinQuota} from '../../server/quota';
 import type {
   FileStore,
   LibraryStore,
   RecordStore,
   SyncStore,
 } from '../../server/SyncStore';
-import {assertWithinQuota} from '../../server/quota';
-import {ProtocolError} from '../../sync/protocol/ProtocolError';
 import type {StoredRecord} from '../../sync/protocol/conflictRule';
+import {ProtocolError} from '../../sync/protocol/ProtocolError';
 import {formatRecordKey, toPulledRecord} from '../../sync/protocol/records';
 import type {Device} from '../../sync/protocol/types';
 

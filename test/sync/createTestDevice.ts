@@ -1,9 +1,9 @@
 import {selectRecords} from '../../catalog/records/readRecords';
 import {RECORD_DEFINITIONS} from '../../catalog/records/recordTypes';
-import {FakeNetworkStatus} from '../../dev/services/FakeNetworkStatus';
 import {createFetchFileTransfer} from '../../dev/services/createFetchFileTransfer';
-import {SyncEngine} from '../../sync/SyncEngine';
+import {FakeNetworkStatus} from '../../dev/services/FakeNetworkStatus';
 import {connectLibrary, findRecoveryKey} from '../../sync/cloudLibrary';
+import {SyncEngine} from '../../sync/SyncEngine';
 import {HttpTransport} from '../../sync/transport/HttpTransport';
 import {createTestCatalog} from '../createTestCatalog';
 import {createDirectTransport} from './createDirectTransport';

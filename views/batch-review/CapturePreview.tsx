@@ -3,8 +3,8 @@ import {useIntl} from 'react-intl';
 import {ActivityIndicator, Image, StyleSheet} from 'react-native';
 import type {PendingCapture} from '../../catalog/captures/pendingCaptures';
 import {Text} from '../../components/Text';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 import {useServices} from '../../helpers/useServices';
-import {useTheme} from '../../helpers/useTheme';
 import type {Correction} from '../../imaging/types';
 import {useEnsurePendingPreviewMutation} from '../../store/photos';
 import {messages} from './messages';
@@ -26,7 +26,7 @@ export function CapturePreview({
   isPaused,
 }: CapturePreviewProps): ReactElement {
   const {formatMessage} = useIntl();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const {files} = useServices();
   const [ensurePreview] = useEnsurePendingPreviewMutation();
   const [preview, setPreview] = useState<Preview | null>(null);

@@ -9,7 +9,7 @@ import {useDialogs} from '../../components/sheets/useDialogs';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {radii, spacing, TOUCH_TARGET_PT, typography} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {MAX_OUTPUT_LONG_EDGE_PX} from '../../imaging/limits';
 import {useNavigation} from '../../navigation/useNavigation';
 import {CapturePreview} from './CapturePreview';

@@ -9,7 +9,7 @@ import {formatDay} from '../../components/stages/describeStage';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {messages} from './messages';
 
 export interface NamedStage extends StageDetails {

@@ -12,7 +12,7 @@ import {Icon} from '../../components/Icon';
 import {fitImageSize} from '../../components/stages/fitImageSize';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {radii, shadows, TOUCH_TARGET_PT} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import type {Size} from '../../imaging/types';
 import {messages} from './messages';
 import type {NamedStage} from './StageChooser';

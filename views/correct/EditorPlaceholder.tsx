@@ -5,7 +5,7 @@ import {Screen} from '../../components/Screen';
 import {ErrorState} from '../../components/states/ErrorState';
 import {Skeleton} from '../../components/states/Skeleton';
 import {spacing} from '../../helpers/theme';
-import {createThemedStyles, useTheme} from '../../helpers/useTheme';
+import {createThemedStyles, useActiveTheme} from '../../helpers/useActiveTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {describeError} from '../../i18n/describeError';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -28,7 +28,7 @@ export function EditorPlaceholder({
 }: EditorPlaceholderProps): ReactElement {
   const intl = useIntl();
   const styles = useThemedStyles();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const {closeScreen} = useNavigation();
   const header = (
     <EditorHeader {...labels} onCancel={onCancel ?? closeScreen} />

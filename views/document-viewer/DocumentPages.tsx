@@ -3,8 +3,8 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {Text} from '../../components/Text';
 import {spacing} from '../../helpers/theme';
+import {createThemedStyles, useActiveTheme} from '../../helpers/useActiveTheme';
 import {useServices} from '../../helpers/useServices';
-import {createThemedStyles, useTheme} from '../../helpers/useTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {PdfViewProps} from '../../services/PdfViewer';
 import {messages} from './messages';
@@ -16,7 +16,7 @@ export function DocumentPages({
 }: Pick<PdfViewProps, 'uri' | 'onError'>): ReactElement {
   const {formatMessage} = useIntl();
   const {pdfViewer} = useServices();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const styles = useThemedStyles();
   const [position, setPosition] = useState<{
     pageNumber: number;

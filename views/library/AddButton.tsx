@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAddPhoto} from '../../components/add-photo/useAddPhoto';
 import {IconButton} from '../../components/IconButton';
 import {shadows, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {messages} from './messages';
 

@@ -9,7 +9,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {statusMessages} from '../../i18n/workMessages';
 
 interface WorkCardProps {

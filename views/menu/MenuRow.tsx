@@ -5,7 +5,7 @@ import type {IconName} from '../../components/iconPaths';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 
 interface MenuRowProps {
   icon: IconName;

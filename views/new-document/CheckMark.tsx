@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 
 export function CheckMark({isChecked}: {isChecked: boolean}): ReactElement {
   const styles = useThemedStyles();

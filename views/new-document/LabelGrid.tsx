@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import type {LabelSheet} from '../../studio/documents/labelSheets';
 import {messages} from './messages';
 

@@ -2,7 +2,7 @@ import {useState, type ComponentType, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {SheetTitle} from '../../components/sheets/SheetTitle';
-import {useTheme} from '../../helpers/useTheme';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import type {
   DateRequest,
@@ -22,7 +22,7 @@ export function DateDialog({
   onClose,
 }: DateDialogProps): ReactElement {
   const {formatMessage} = useIntl();
-  const theme = useTheme();
+  const theme = useActiveTheme();
   const [date, setDate] = useState(value);
   return (
     <>

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
 import {Screen} from '../../components/Screen';
+import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
 import type {RouteParams} from '../../navigation/routes';
 import {useFindWallArtworkQuery} from '../../store/wall';
 import {ArMode} from './ar/ArMode';

@@ -6,7 +6,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {useDialogs} from '../../components/sheets/useDialogs';
 import {describeSyncError} from '../../components/sync/describeSyncStatus';
 import {useToasts} from '../../components/toasts/useToasts';
-import {useTheme} from '../../helpers/useTheme';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useDeleteCloudCopyMutation} from '../../store/sync';
@@ -16,7 +16,7 @@ import {messages} from './messages';
 export function DeleteCloudCopyRow(): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const {confirmAction} = useDialogs();
   const {closeScreen} = useNavigation();
   const {showToast} = useToasts();

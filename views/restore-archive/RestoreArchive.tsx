@@ -3,15 +3,15 @@ import {useIntl} from 'react-intl';
 import {ActivityIndicator} from 'react-native';
 import {describeArchiveError} from '../../components/archive/describeArchiveError';
 import {Button} from '../../components/Button';
-import {ProgressBar} from '../../components/ProgressBar';
 import {RestoreResult} from '../../components/restore/RestoreResult';
 import {Screen} from '../../components/Screen';
 import {useShowSheet} from '../../components/sheets/SheetHost';
 import {EmptyState} from '../../components/states/EmptyState';
+import {TaskProgressBar} from '../../components/TaskProgressBar';
 import {TextButton} from '../../components/TextButton';
 import {useAbortableTask} from '../../helpers/useAbortableTask';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 import {useServices} from '../../helpers/useServices';
-import {useTheme} from '../../helpers/useTheme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {describeError} from '../../i18n/describeError';
 import {TaskCancelledError, type TaskProgress} from '../../services/task';
@@ -29,7 +29,7 @@ export function RestoreArchive(): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
   const {archiver} = useServices();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const showSheet = useShowSheet();
   const [restoreArchive] = useRestoreArchiveMutation();
   const [step, setStep] = useState<RestoreStep>({name: 'idle'});
@@ -87,7 +87,7 @@ export function RestoreArchive(): ReactElement {
           <EmptyState
             title={formatMessage(messages.checking)}
             description={formatMessage(messages.checkingDescription)}>
-            <ProgressBar
+            <TaskProgressBar
               accessibilityLabel={formatMessage(messages.checking)}
               progress={step.progress}
             />

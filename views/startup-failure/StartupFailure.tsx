@@ -5,15 +5,15 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {NewerSchemaError} from '../../catalog/errors';
 import {ErrorState} from '../../components/states/ErrorState';
 import {Text} from '../../components/Text';
-import {spacing, type Theme} from '../../helpers/theme';
-import {ThemeContext} from '../../helpers/useTheme';
+import {spacing, type ColorTheme} from '../../helpers/theme';
+import {ThemeContext} from '../../helpers/useActiveTheme';
 import {appIntl} from '../../i18n/intl';
 import {messages} from './messages';
 
 interface StartupFailureProps {
   componentId: string;
   error: unknown;
-  theme: Theme;
+  theme: ColorTheme;
   onRetry: () => void;
 }
 

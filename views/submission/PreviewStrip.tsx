@@ -4,7 +4,7 @@ import {ArtworkImage} from '../../components/works/ArtworkImage';
 import type {SubmissionEntry} from '../../exporting/submission/planSubmission';
 import type {SubmissionSettings} from '../../exporting/submission/submissionSettings';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 
 const PREVIEW_COUNT = 3;
 const PREVIEW_BOUNDS = {width: 76, height: 76};

@@ -7,7 +7,7 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {messages} from './messages';
 
 interface TrashRowProps {

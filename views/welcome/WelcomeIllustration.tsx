@@ -13,7 +13,7 @@ import cutShapes from '../../components/pictures/cut-shapes.jpg';
 import lemons from '../../components/pictures/lemons.jpg';
 import ourHouse from '../../components/pictures/our-house.jpg';
 import {shadows, spacing} from '../../helpers/theme';
-import {useTheme} from '../../helpers/useTheme';
+import {useActiveTheme} from '../../helpers/useActiveTheme';
 import {
   ANIMATION_SIZE_PT,
   createWelcomeAnimation,
@@ -23,7 +23,7 @@ import {
 const CANVAS_OVERLAP_PT = 36;
 
 export function WelcomeIllustration(): ReactElement {
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const isMotionReduced = useReducedMotion();
   const animation = useMemo(
     () => createWelcomeAnimation(colors.accent, isMotionReduced),

@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {messages} from './messages';
 

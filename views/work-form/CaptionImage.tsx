@@ -4,7 +4,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {ImageVersion} from '../../catalog/types';
 import {ArtworkImage} from '../../components/works/ArtworkImage';
 import {radii, spacing} from '../../helpers/theme';
-import {createThemedStyles} from '../../helpers/useTheme';
+import {createThemedStyles} from '../../helpers/useActiveTheme';
 
 /** Leaves room for the title and the dimensions above the keyboard. */
 const FRACTION_OF_DISPLAY_HEIGHT = 0.2;

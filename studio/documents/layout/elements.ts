@@ -48,11 +48,11 @@ export interface Page {
 }
 
 /** Lays out consecutive pages. Sections are deferred so that generation can yield between them. */
-export type Section = () => Page[];
+export type LayoutSection = () => Page[];
 
 export interface DocumentLayout {
   title: string;
   author: string;
   workCount: number;
-  sections: Section[];
+  sections: LayoutSection[];
 }

@@ -1,13 +1,13 @@
 import initializeSqlJs from 'sql.js';
 import {createCatalog} from '../../../catalog/Catalog';
 import {openDatabase} from '../../../catalog/database/openDatabase';
-import {MemoryFileStorage} from '../../../dev/services/MemoryFileStorage';
 import {createSqlJsConnection} from '../../../dev/services/createSqlJsConnection';
+import {MemoryFileStorage} from '../../../dev/services/MemoryFileStorage';
 import {HttpStatusError, NoResponseError} from '../../../sync/errors';
 import {createTestClock} from '../../createTestCatalog';
+import {createTestDevice, joinLibrary} from '../createTestDevice';
 import {MemorySyncStore} from '../MemorySyncStore';
 import {hashContents} from '../ProtocolClient';
-import {createTestDevice, joinLibrary} from '../createTestDevice';
 import {findViolations} from './findViolations';
 import {UserHistory, performUserAction} from './userActions';
 

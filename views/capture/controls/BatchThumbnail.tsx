@@ -4,8 +4,8 @@ import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {fixedColors, radii} from '../../../helpers/theme';
+import {createThemedStyles} from '../../../helpers/useActiveTheme';
 import {useServices} from '../../../helpers/useServices';
-import {createThemedStyles} from '../../../helpers/useTheme';
 import {messages} from '../messages';
 import type {Batch} from '../useBatch';
 

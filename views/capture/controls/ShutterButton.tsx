@@ -9,7 +9,7 @@ import Animated, {
 import Svg, {Circle} from 'react-native-svg';
 import {Touchable} from '../../../components/Touchable';
 import {fixedColors, radii} from '../../../helpers/theme';
-import {useTheme} from '../../../helpers/useTheme';
+import {useActiveTheme} from '../../../helpers/useActiveTheme';
 import {FRAME_TIMING} from '../frameTiming';
 import {messages} from '../messages';
 import {useGuidanceListener, useGuidanceValue} from '../useGuidance';
@@ -41,7 +41,7 @@ export function ShutterButton({
   onPress,
 }: ShutterButtonProps): ReactElement {
   const {formatMessage} = useIntl();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const hasProgress = useGuidanceValue(
     state => isCountingDown && state.autoCaptureProgress > 0,
   );

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {MOTION_DURATION_MS} from '../../../helpers/theme';
-import {createThemedStyles} from '../../../helpers/useTheme';
+import {createThemedStyles} from '../../../helpers/useActiveTheme';
 import type {FocusTarget} from '../useFocus';
 
 const SIZE_PT = 68;

@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {fixedColors, radii, spacing} from '../../../helpers/theme';
-import {useTheme} from '../../../helpers/useTheme';
+import {useActiveTheme} from '../../../helpers/useActiveTheme';
 import type {Histogram} from '../../../imaging/frames/types';
 import {messages} from '../messages';
 import {useGuidanceListener} from '../useGuidance';
@@ -27,7 +27,7 @@ function getCurvePath(bins: number[]): string {
 
 export function HistogramChart(): ReactNode {
   const {formatMessage} = useIntl();
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const [histogram, setHistogram] = useState<Histogram | null>(null);
   const refreshTimeMs = useRef(-Infinity);
 

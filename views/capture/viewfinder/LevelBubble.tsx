@@ -6,8 +6,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {fixedColors, radii, shadows} from '../../../helpers/theme';
+import {createThemedStyles} from '../../../helpers/useActiveTheme';
 import {useServices} from '../../../helpers/useServices';
-import {createThemedStyles} from '../../../helpers/useTheme';
 import {FRAME_TIMING} from '../frameTiming';
 import {useGuidanceListener, useGuidanceValue} from '../useGuidance';
 

@@ -9,7 +9,7 @@ import Animated, {
 import Svg, {Path} from 'react-native-svg';
 import {isReadyToCapture} from '../../../guidance/guidanceState';
 import {fixedColors, MOTION_DURATION_MS} from '../../../helpers/theme';
-import {useTheme} from '../../../helpers/useTheme';
+import {useActiveTheme} from '../../../helpers/useActiveTheme';
 import {mapFrameQuadToView} from '../../../imaging/frames/frameMapping';
 import {getDistance} from '../../../imaging/geometry/quad';
 import type {Point, Quad, Size} from '../../../imaging/types';
@@ -55,7 +55,7 @@ function getCornerMarksPath(corners: Point[]): string {
 }
 
 export function QuadOverlay({viewSize}: {viewSize: Size}): ReactElement {
-  const {colors} = useTheme();
+  const {colors} = useActiveTheme();
   const color = useGuidanceValue(isReadyToCapture)
     ? colors.success
     : fixedColors.white;

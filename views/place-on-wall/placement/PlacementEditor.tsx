@@ -3,9 +3,9 @@ import {useIntl} from 'react-intl';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue, type DerivedValue} from 'react-native-reanimated';
+import {hasLargeText} from '../../../helpers/hasLargeText';
 import type {Matrix3} from '../../../imaging/geometry/matrix3';
 import type {Point, Size} from '../../../imaging/types';
-import {hasLargeText} from '../../../helpers/hasLargeText';
 import {
   dragPlacement,
   projectVisiblePoint,

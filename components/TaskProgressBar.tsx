@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radii} from '../helpers/theme';
-import {createThemedStyles} from '../helpers/useTheme';
+import {createThemedStyles} from '../helpers/useActiveTheme';
 import type {TaskProgress} from '../services/task';
 
-interface ProgressBarProps {
+interface TaskProgressBarProps {
   accessibilityLabel: string;
   progress: TaskProgress;
 }
 
-export function ProgressBar({
+export function TaskProgressBar({
   accessibilityLabel,
   progress,
-}: ProgressBarProps): ReactElement {
+}: TaskProgressBarProps): ReactElement {
   const styles = useThemedStyles();
   const percentage = Math.round(
     (100 * progress.completedCount) / Math.max(1, progress.totalCount),

@@ -1,22 +1,22 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import {darkTheme, lightTheme, type Theme} from './theme';
+import {DARK_THEME, LIGHT_THEME, type ColorTheme} from './theme';
 
-export const ThemeContext = createContext(lightTheme);
+export const ThemeContext = createContext(LIGHT_THEME);
 
-export function useTheme(): Theme {
+export function useActiveTheme(): ColorTheme {
   return useContext(ThemeContext);
 }
 
 /** Builds a style sheet for each theme once, and returns a hook that selects the current one. */
 export function createThemedStyles<
   Styles extends StyleSheet.NamedStyles<Styles>,
->(getStyles: (theme: Theme) => Styles): () => Styles {
+>(getStyles: (theme: ColorTheme) => Styles): () => Styles {
   const stylesByTheme = {
-    light: StyleSheet.create(getStyles(lightTheme)),
-    dark: StyleSheet.create(getStyles(darkTheme)),
+    light: StyleSheet.create(getStyles(LIGHT_THEME)),
+    dark: StyleSheet.create(getStyles(DARK_THEME)),
   };
   return function useThemedStyles() {
-    return stylesByTheme[useTheme().name];
+    return stylesByTheme[useActiveTheme().name];
   };
 }
