@@ -131,7 +131,7 @@ it('frees the name of a deleted collection', async () => {
 
 it('removes only the given works from a collection', async () => {
   const removed = await addMember();
-  const kept = await addMember();
+  const remainingMember = await addMember();
 
   await editWorks(catalog, {
     workIds: [removed.work.id],
@@ -140,7 +140,7 @@ it('removes only the given works from a collection', async () => {
 
   expect(
     await listWorkIds(catalog, {sort: 'title', collectionId: collection.id}),
-  ).toEqual([kept.work.id]);
+  ).toEqual([remainingMember.work.id]);
 });
 
 it('adds a work again after its removal', async () => {
