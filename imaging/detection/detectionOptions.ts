@@ -28,9 +28,9 @@ export const STILL_DETECTION_OPTIONS: DetectionOptions = {
 };
 
 export const LIVE_DETECTION_OPTIONS: DetectionOptions = {
-  workingPixelCount: 160 * 120,
+  workingPixelCount: 144 * 108,
   maxSamplesPerAxis: 2,
-  minEdgeMagnitude: 4,
+  minEdgeMagnitude: 5,
   maxLineCount: 32,
   seedCornerCount: 120,
   seedSideCount: 30,
