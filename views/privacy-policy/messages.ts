@@ -14,13 +14,13 @@ export const messages = {
   device: {
     id: 'privacyPolicy.device',
     defaultMessage:
-      'Recto uses the camera to photograph your work, scan labels and preview a work on a wall, and the motion sensors to show the level. It sees only the photos that you pick. It removes the location from each photo when it stores it. On iPhone, your library is part of the phone’s own backup.',
+      'Recto uses the camera to photograph your work, scan labels and preview a work on a wall, and the motion sensors to show the level. It sees only the photos that you pick. It removes the location from each photo when it stores it. An exported image carries the work’s caption and, unless you make an anonymous submission, the artist’s name and the inventory number. On iPhone, your library is part of the phone’s own backup. On Android, it is part of a direct transfer to a new phone.',
   },
   syncTitle: {id: 'privacyPolicy.syncTitle', defaultMessage: 'Cloud sync'},
   sync: {
     id: 'privacyPolicy.sync',
     defaultMessage:
-      'Sync is off until you turn it on. It then uploads your catalog, photos and certificates, and a name for each phone, to the server shown in Settings. The connection is encrypted, but whoever runs that server can read what it stores and can see your network address. You can delete the cloud copy in Settings.',
+      'Sync is off until you turn it on or restore from a cloud copy. It then uploads your catalog, photos and certificates to the server shown in Settings, including notes, prices and works in the trash. The server also records each phone’s model and when it first and last connected, and logs each request with your network address. The connection is encrypted, but whoever runs that server can read what it stores, and decides how long to keep its logs and backups.',
   },
   purchasesTitle: {
     id: 'privacyPolicy.purchasesTitle',
@@ -47,6 +47,6 @@ export const messages = {
   deletion: {
     id: 'privacyPolicy.deletion',
     defaultMessage:
-      'A deleted work stays in the trash for 30 days and is then removed with its photos. Uninstalling Recto removes your library from the phone. A cloud copy stays until you delete it.',
+      'A deleted work stays in the trash for 30 days and is then removed with its photos. A saved booklet, or another document of several works, stays until you delete it. The sync server keeps a photo or certificate for 30 more days after your library last uses it. Uninstalling Recto removes your library from the phone, but neither that nor turning off sync removes the cloud copy. Deleting the cloud copy in Settings removes it from the server at once.',
   },
 } satisfies MessageTable;
