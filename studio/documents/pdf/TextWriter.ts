@@ -25,6 +25,7 @@ import type {TextElement} from '../layout/elements';
 import {DISABLED_FONT_FEATURES} from '../text/FontMetrics';
 import type {TextShaper} from '../text/TextShaper';
 import type {DocumentFontName, TextRun} from '../text/types';
+import {omitGlyphNames} from './omitGlyphNames';
 import type {PdfResources} from './PdfResources';
 
 /** Capitals of both typefaces are about this tall. They are centered in the line. */
@@ -140,7 +141,7 @@ export class TextWriter {
 
   private async getFont(fontName: DocumentFontName): Promise<PDFFont> {
     this.fonts[fontName] ??= await this.pdf.embedFont(
-      this.resources.fontFiles[fontName],
+      omitGlyphNames(this.resources.fontFiles[fontName]),
       {
         subset: true,
         customName: `${createSubsetTag()}+${fontName}`,

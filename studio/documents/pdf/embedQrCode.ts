@@ -19,8 +19,9 @@ export function embedQrCode(pdf: PDFDocument, text: string): PDFRef {
       }
     }
   }
+  // Compression would save 4 KB per code, but adds 50% to its time on Hermes.
   return pdf.context.register(
-    pdf.context.flateStream(`0 g\n${rectangles.join('\n')}\nf`, {
+    pdf.context.stream(`0 g\n${rectangles.join('\n')}\nf`, {
       Type: 'XObject',
       Subtype: 'Form',
       BBox: [0, 0, size, size],
