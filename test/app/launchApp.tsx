@@ -7,7 +7,10 @@ import {writeSettings} from '../../dev/writeSettings';
 import {startApp} from '../../navigation/startApp';
 import {api} from '../../store/api';
 import {createAppContext} from '../../store/createAppContext';
+import * as backgroundTasks from '../../store/startBackgroundTasks';
 import {createTestServices} from './createTestServices';
+
+const {startBackgroundTasks} = backgroundTasks;
 
 let stopRunningApp = null;
 
@@ -27,16 +30,27 @@ export async function launchApp({services}) {
   // The app also updates from timers and background tasks, so tests wait for what they expect instead of using act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
+  // `startApp` resolves with null after a startup failure, so it never returns the session that a retry opens.
+  let store;
+  let stopBackgroundTasks;
+  jest
+    .spyOn(backgroundTasks, 'startBackgroundTasks')
+    .mockImplementation((sessionStore, context) => {
+      store = sessionStore;
+      stopBackgroundTasks = startBackgroundTasks(store, context);
+      return stopBackgroundTasks;
+    });
+
   const session = await startApp(services);
   const view = render(<ApplicationMock entryPoint={() => {}} />);
 
   stopRunningApp = async () => {
     stopRunningApp = null;
-    await session?.store.flushSettings();
-    session?.stopBackgroundTasks();
+    await store?.flushSettings();
+    stopBackgroundTasks?.();
     await act(async () => resetNavigationMock(services.navigator));
     view.unmount();
-    session?.store.dispatch(api.util.resetApiState());
+    store?.dispatch(api.util.resetApiState());
   };
   return session;
 }
