@@ -1,5 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {Path} from 'react-native-svg';
+import {Grid} from '../../../views/capture/viewfinder/Grid';
 import {hasText, openCamera, touchViewfinder} from '../../app/camera';
 import {findField, pressBackButton, pressControl} from '../../app/interactions';
 
@@ -55,6 +57,18 @@ export function describeGuidance() {
         true,
         false,
       ]);
+    });
+
+    it('draws the grid only after it is switched on', async () => {
+      const phone = await openCamera();
+      await phone.holdFor(0);
+      expect(screen.UNSAFE_queryByType(Grid)).toBeNull();
+
+      await pressControl('Capture settings');
+      await pressControl('Grid');
+
+      const lines = screen.UNSAFE_getByType(Grid).findAllByType(Path);
+      expect(lines.length).toBeGreaterThan(0);
     });
 
     it('marks clipped highlights in the histogram', async () => {

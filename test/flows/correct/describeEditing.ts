@@ -4,6 +4,7 @@ import {
   expectValue,
   layOutView,
   pickWhite,
+  raiseExposure,
   resumeCaptures,
 } from '../../app/correctInteractions';
 import {findControl, findText, pressControl} from '../../app/interactions';
@@ -35,6 +36,41 @@ export function describeEditing() {
 
       await expectValue('Top left corner', / 0% from the top/);
       await expectValue('Top right corner', / 0% from the top/);
+    });
+
+    it('moves a dragged corner to the photo’s corner on Full frame', async () => {
+      await resumeCaptures(phone, 1);
+      await dragHandle({x: 48, y: 50}, {x: 80, y: 60});
+      await expectValue(
+        'Top left corner',
+        '20% from the left, 20% from the top',
+      );
+
+      await pressControl('Full frame');
+
+      await expectValue('Top left corner', '0% from the left, 0% from the top');
+    });
+
+    it('restores the exposure on Reset', async () => {
+      await resumeCaptures(phone, 1);
+      await raiseExposure();
+      await expectValue('Exposure', /0\.1/);
+
+      await pressControl('Reset');
+
+      await expectValue('Exposure', /^0(\.0+)? EV$/);
+    });
+
+    it('keeps the corners when Light is reset', async () => {
+      await resumeCaptures(phone, 1);
+      await dragHandle({x: 200, y: 50}, {x: 0, y: 60});
+      await raiseExposure();
+
+      await pressControl('Reset');
+
+      await pressControl('Corners');
+      await layOutView('corner-editor');
+      await expectValue('Top left corner', /20% from the top/);
     });
 
     it('disables Save and shows a hint for a non-convex quad', async () => {

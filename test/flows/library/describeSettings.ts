@@ -1,5 +1,7 @@
+import {createCameraPhone, hasText} from '../../app/camera';
 import {
   fillField,
+  findField,
   findText,
   openSection,
   pressBackButton,
@@ -37,6 +39,22 @@ export function describeSettings() {
       await pressControl('Dark');
 
       expect(await findText('Settings')).toHaveStyle({color: '#F3F3F2'});
+    });
+
+    it('hides tips in Capture when Capture tips is switched off', async () => {
+      phone = await createCameraPhone();
+      await phone.updateScene({glare: 0.5});
+      await launchApp(phone);
+      await openSection('Settings');
+
+      await pressControl('Capture tips');
+
+      await pressBackButton();
+      await pressControl('Capture');
+      await findField('Viewfinder');
+      await phone.holdFor(500);
+      expect(hasText('Glare')).toBe(true);
+      expect(hasText('Reduce reflections')).toBe(false);
     });
 
     it('returns to the Library on the back button', async () => {
