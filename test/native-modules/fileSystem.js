@@ -2,9 +2,10 @@
  * Loads the real expo-file-system over the in-memory native module that Expo
  * publishes with it. Import this file before the adapter under test.
  */
-import * as nativeModule from '../../node_modules/expo-file-system/mocks/FileSystem';
 import {expoModules} from './expoRuntime';
-// The package's `exports` field omits its mocks.
+
+// The mock reads a global that expoRuntime installs, and the package's `exports` field omits it.
+const nativeModule = require('../../node_modules/expo-file-system/mocks/FileSystem');
 
 expoModules.FileSystem = nativeModule;
 
