@@ -20,6 +20,7 @@ export const commonMessages = {
   },
   done: {id: 'common.done', defaultMessage: 'Done'},
   edit: {id: 'common.edit', defaultMessage: 'Edit'},
+  goBack: {id: 'common.goBack', defaultMessage: 'Go back'},
   keepEditing: {id: 'common.keepEditing', defaultMessage: 'Keep editing'},
   loading: {id: 'common.loading', defaultMessage: 'Loading'},
   loadFailedTitle: {

@@ -26,6 +26,6 @@ export const exportMessages = {
   },
   emptyDescription: {
     id: 'shareExport.emptyDescription',
-    defaultMessage: 'Choose at least one work in your library, then try again.',
+    defaultMessage: 'What you chose was deleted, here or on another device.',
   },
 } satisfies MessageTable;

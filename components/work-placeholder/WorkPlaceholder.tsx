@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {useNavigation} from '../../navigation/useNavigation';
-import {Button} from '../Button';
 import {Screen} from '../Screen';
 import {EmptyState} from '../states/EmptyState';
 import {ErrorState} from '../states/ErrorState';
+import {GoBackButton} from '../states/GoBackButton';
 import {Skeleton} from '../states/Skeleton';
 import {messages} from './messages';
 
@@ -23,7 +22,6 @@ export function WorkPlaceholder({
   onRetry,
 }: WorkPlaceholderProps): ReactElement {
   const {formatMessage} = useIntl();
-  const {closeScreen} = useNavigation();
 
   function renderState(): ReactElement {
     if (isError) {
@@ -34,10 +32,7 @@ export function WorkPlaceholder({
         <EmptyState
           title={formatMessage(messages.purgedTitle)}
           description={formatMessage(messages.purgedDescription)}>
-          <Button
-            label={formatMessage(messages.goBack)}
-            onPress={closeScreen}
-          />
+          <GoBackButton />
         </EmptyState>
       );
     }

@@ -9,5 +9,4 @@ export const messages = {
     id: 'workPlaceholder.purgedDescription',
     defaultMessage: 'It was permanently deleted, here or on another device.',
   },
-  goBack: {id: 'workPlaceholder.goBack', defaultMessage: 'Go back'},
 } satisfies MessageTable;

@@ -5,6 +5,7 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {getStageName} from '../../components/stages/describeStage';
 import {EmptyState} from '../../components/states/EmptyState';
+import {GoBackButton} from '../../components/states/GoBackButton';
 import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
 import {spacing} from '../../helpers/theme';
 import {useLayoutSize} from '../../helpers/useLayoutSize';
@@ -40,8 +41,9 @@ export function CompareStages({
       <Screen>
         <EmptyState
           title={formatMessage(messages.emptyTitle)}
-          description={formatMessage(messages.emptyDescription)}
-        />
+          description={formatMessage(messages.emptyDescription)}>
+          <GoBackButton />
+        </EmptyState>
       </Screen>
     );
   }

@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {exportMessages} from '../../components/export/messages';
-import {SheetTitle} from '../../components/sheets/SheetTitle';
+import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
+import {GoBackButton} from '../../components/states/GoBackButton';
 import {Skeleton} from '../../components/states/Skeleton';
 import {selectImages} from '../../exporting/selectImages';
 import type {RouteParams} from '../../navigation/routes';
@@ -28,10 +29,11 @@ export function Export({
   const images = selectImages(works, stageId);
   if (images.length === 0) {
     return (
-      <SheetTitle
+      <EmptyState
         title={formatMessage(exportMessages.emptyTitle)}
-        description={formatMessage(exportMessages.emptyDescription)}
-      />
+        description={formatMessage(exportMessages.emptyDescription)}>
+        <GoBackButton />
+      </EmptyState>
     );
   }
   return (

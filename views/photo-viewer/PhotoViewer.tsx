@@ -5,6 +5,7 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {formatDay, getStageName} from '../../components/stages/describeStage';
 import {EmptyState} from '../../components/states/EmptyState';
+import {GoBackButton} from '../../components/states/GoBackButton';
 import {MaxFontScaleContext} from '../../components/Text';
 import {WorkPlaceholder} from '../../components/work-placeholder/WorkPlaceholder';
 import {MAX_BAR_FONT_SCALE} from '../../helpers/theme';
@@ -45,8 +46,9 @@ export function PhotoViewer({
       <Screen>
         <EmptyState
           title={formatMessage(messages.emptyTitle)}
-          description={formatMessage(messages.emptyDescription)}
-        />
+          description={formatMessage(messages.emptyDescription)}>
+          <GoBackButton />
+        </EmptyState>
       </Screen>
     );
   }

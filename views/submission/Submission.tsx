@@ -5,6 +5,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
+import {GoBackButton} from '../../components/states/GoBackButton';
 import {Skeleton} from '../../components/states/Skeleton';
 import type {RouteParams} from '../../navigation/routes';
 import {useListWorkDetailsQuery} from '../../store/works';
@@ -27,8 +28,9 @@ export function Submission({workIds}: RouteParams['Submission']): ReactElement {
     return (
       <EmptyState
         title={formatMessage(exportMessages.emptyTitle)}
-        description={formatMessage(exportMessages.emptyDescription)}
-      />
+        description={formatMessage(exportMessages.emptyDescription)}>
+        <GoBackButton />
+      </EmptyState>
     );
   }
 

@@ -29,6 +29,7 @@ export function SyncReview(): ReactElement {
   if (!review) {
     return (
       <Screen>
+        <ScreenTitle title={formatMessage(messages.title)} />
         {isError ? (
           <ErrorState onRetry={refetch} />
         ) : (
