@@ -54,11 +54,16 @@ export class ScreenshotSession extends PreviewDriver {
   }
 
   /** Writes `<screenName>-<stateName>-light.png` and its dark counterpart. */
-  async saveScreenshot(screenName: string, stateName: string): Promise<void> {
+  async saveScreenshot(
+    screenName: string,
+    stateName: string,
+    onThemeChange?: () => Promise<void>,
+  ): Promise<void> {
     const name = `${screenName}-${stateName}`;
     await this.page.waitForTimeout(TRANSITION_DURATION_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await this.page.emulateMedia({colorScheme});
+      await onThemeChange?.();
       await this.page.locator('#phone').screenshot({
         path: join(this.outputDirectory, `${name}-${colorScheme}.png`),
       });

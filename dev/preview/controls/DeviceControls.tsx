@@ -32,7 +32,7 @@ export function DeviceControls({
       <SelectControl
         label="Photo access"
         observable={photoPicker.access}
-        options={['granted', 'denied']}
+        options={['granted', 'denied', 'failing']}
       />
       <SelectControl
         label="Database reads"

@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import type {ObservableValue} from '../../ObservableValue';
-import {ControlGroup, useObservableValue} from '../controls/inputs';
+import {
+  ControlGroup,
+  SelectControl,
+  useObservableValue,
+} from '../controls/inputs';
 import {chooseFiles} from '../services/chooseFiles';
 import type {ScannerSimulator} from './ScannerSimulator';
 
@@ -24,6 +28,11 @@ export function ScannerControls({
 
   return (
     <ControlGroup title="QR scanner">
+      <SelectControl
+        label="Scanner"
+        observable={scanner.cameraBehavior}
+        options={['normal', 'failing']}
+      />
       <label>
         Code text
         <input

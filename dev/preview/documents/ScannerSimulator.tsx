@@ -42,9 +42,18 @@ function SimulatedScannerView({
   simulator,
   isActive,
   onScan,
+  onError,
 }: QrScannerViewProps & {simulator: ScannerSimulator}): ReactElement {
   const picture = useObservableValue(simulator.picture);
+  const cameraBehavior = useObservableValue(simulator.cameraBehavior);
   const handleScan = useEffectEvent(onScan);
+  const handleError = useEffectEvent(onError);
+
+  useEffect(() => {
+    if (cameraBehavior === 'failing') {
+      handleError(new Error('The "Scanner" control is set to "failing"'));
+    }
+  }, [cameraBehavior]);
 
   useEffect(() => {
     const text = isActive && picture && decodeFirstCode(picture);
@@ -69,6 +78,7 @@ function SimulatedScannerView({
 
 /** A scanner that decodes the pixels of a picture held in front of it. */
 export class ScannerSimulator implements QrScanner {
+  readonly cameraBehavior = new ObservableValue<'normal' | 'failing'>('normal');
   readonly picture = new ObservableValue<HTMLCanvasElement | null>(null);
 
   readonly View = (props: QrScannerViewProps): ReactElement => (

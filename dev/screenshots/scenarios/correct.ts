@@ -6,6 +6,7 @@ import {
   getSampleArtworkPath,
   writeSamplePhoto,
 } from '../../writeSamplePhoto';
+import {runWithSlowTasks} from '../runWithSlowTasks';
 import type {ScreenshotSession} from '../ScreenshotSession';
 
 const EMPTY_WALL_PATH = getSampleArtworkPath('surfaces/plaster-wall');
@@ -162,4 +163,25 @@ export async function showRecorrection(
   await session.saveScreenshot('correct', 'full-frame');
   await session.pressControl('Cancel');
   await session.saveScreenshot('correct', 'confirm-discard-edits');
+}
+
+export async function showPickerFailure(
+  session: ScreenshotSession,
+): Promise<void> {
+  await session.openEmptyLibrary();
+  await session.controls.getByLabel('Photo access').selectOption('failing');
+  await session.pressControl('Import');
+  await session.waitForText('Your photos didn’t open');
+  await session.saveScreenshot('import', 'picker-failed');
+}
+
+export async function showImportProgress(
+  session: ScreenshotSession,
+): Promise<void> {
+  await session.openEmptyLibrary();
+  await runWithSlowTasks(session.page, async () => {
+    await session.pickFiles('Import', Array(8).fill(EMPTY_WALL_PATH));
+    await session.waitForText(/[2-7] of 8/);
+    await session.saveScreenshot('import', 'progress');
+  });
 }

@@ -187,3 +187,13 @@ export async function showLongTitle(session: ScreenshotSession): Promise<void> {
   await waitForViewer(session);
   await session.saveScreenshot('document-viewer', 'long-title');
 }
+
+export async function showScannerFailure(
+  session: ScreenshotSession,
+): Promise<void> {
+  await session.openSampleLibrary();
+  await session.controls.getByLabel('Scanner').selectOption('failing');
+  await session.pressControl('Scan a label');
+  await session.waitForText('The camera didn’t start');
+  await session.saveScreenshot('scan-label', 'camera-failed');
+}

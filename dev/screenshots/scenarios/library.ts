@@ -22,7 +22,10 @@ export async function showStartupFailure(
   session: ScreenshotSession,
 ): Promise<void> {
   await session.openWithFailingDatabase();
-  await session.saveScreenshot('startup-failure', 'database');
+  // This screen reads the color scheme once per startup attempt.
+  await session.saveScreenshot('startup-failure', 'database', () =>
+    session.openWithFailingDatabase(),
+  );
 }
 
 export async function showLibrary(session: ScreenshotSession): Promise<void> {
