@@ -35,13 +35,16 @@ export function startApp(services: Services): Promise<AppSession | null> {
 
     async function showFirstScreen(): Promise<void> {
       try {
-        sessionPromise ??= openSession(services);
+        sessionPromise ??= openSession(services).catch(error => {
+          // Only a session that failed to open is opened again on a retry.
+          sessionPromise = null;
+          throw error;
+        });
         const session = await sessionPromise;
         const {onboarded} = selectAllSettings(session.store.getState());
         await session.router.showRoot(onboarded ? 'Library' : 'Welcome');
         resolve(session);
       } catch (error) {
-        sessionPromise = null;
         const theme = resolveTheme('system', Appearance.getColorScheme());
         await navigator.showSingleRoot({
           name: 'StartupFailure',

@@ -52,6 +52,19 @@ export function describeLaunch() {
       expect(await findText('No works yet')).toBeOnTheScreen();
     });
 
+    it('keeps the open database on a retry after the first screen failed to show', async () => {
+      const openSpy = jest.spyOn(phone.services, 'openSqlConnection');
+      jest
+        .spyOn(phone.services.navigator, 'showMenuRoot')
+        .mockRejectedValueOnce(new Error('Injected failure'));
+      await launchApp(phone);
+
+      await pressControl('Try again');
+
+      await findText('No works yet');
+      expect(openSpy).toHaveBeenCalledTimes(1);
+    });
+
     it('deletes the files of a work that has been in the trash for 30 days', async () => {
       const {work, currentVersion} = await addWork(phone.catalog);
       await trashWorks(phone.catalog, [work.id]);
