@@ -32,6 +32,10 @@ export const commonMessages = {
     defaultMessage:
       'Your work is safe. Try again, and restart Recto if it keeps happening.',
   },
+  moveLeft: {id: 'common.moveLeft', defaultMessage: 'Move left'},
+  moveRight: {id: 'common.moveRight', defaultMessage: 'Move right'},
+  moveUp: {id: 'common.moveUp', defaultMessage: 'Move up'},
+  moveDown: {id: 'common.moveDown', defaultMessage: 'Move down'},
   noMatches: {id: 'common.noMatches', defaultMessage: 'No matches'},
   openMenu: {id: 'common.openMenu', defaultMessage: 'Open menu'},
   openSettings: {id: 'common.openSettings', defaultMessage: 'Open settings'},

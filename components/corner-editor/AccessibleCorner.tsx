@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
+import {getMoveActions} from '../../helpers/getMoveActions';
 import {rotateQuad} from '../../imaging/geometry/quad';
 import {
   FULL_FRAME,
@@ -26,12 +27,6 @@ interface AccessibleCornerProps {
 }
 
 const STEP_FRACTION_OF_PHOTO = 0.01;
-const CUSTOM_ACTION_NAMES = [
-  'moveLeft',
-  'moveRight',
-  'moveUp',
-  'moveDown',
-] as const;
 const SCREEN_CORNERS = [
   {label: messages.topLeft, outward: {x: -1, y: -1}},
   {label: messages.topRight, outward: {x: 1, y: -1}},
@@ -83,14 +78,7 @@ export function AccessibleCorner({
         x: (center.x - topLeft.x) / photoWidthPt,
         y: (center.y - topLeft.y) / photoHeightPt,
       })}
-      accessibilityActions={[
-        {name: 'increment'},
-        {name: 'decrement'},
-        ...CUSTOM_ACTION_NAMES.map(name => ({
-          name,
-          label: formatMessage(messages[name]),
-        })),
-      ]}
+      accessibilityActions={getMoveActions(formatMessage)}
       onAccessibilityAction={moveCorner}
       style={[
         styles.target,

@@ -16,8 +16,4 @@ export const messages = {
     defaultMessage:
       '{x, number, percent} from the left, {y, number, percent} from the top',
   },
-  moveLeft: {id: 'cornerEditor.moveLeft', defaultMessage: 'Move left'},
-  moveRight: {id: 'cornerEditor.moveRight', defaultMessage: 'Move right'},
-  moveUp: {id: 'cornerEditor.moveUp', defaultMessage: 'Move up'},
-  moveDown: {id: 'cornerEditor.moveDown', defaultMessage: 'Move down'},
 } satisfies MessageTable;

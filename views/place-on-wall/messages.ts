@@ -165,10 +165,6 @@ export const messages = {
     defaultMessage:
       '{x, number, percent} from the left, {y, number, percent} from the top',
   },
-  moveLeft: {id: 'placeOnWall.moveLeft', defaultMessage: 'Move left'},
-  moveRight: {id: 'placeOnWall.moveRight', defaultMessage: 'Move right'},
-  moveUp: {id: 'placeOnWall.moveUp', defaultMessage: 'Move up'},
-  moveDown: {id: 'placeOnWall.moveDown', defaultMessage: 'Move down'},
   photoDescription: {
     id: 'placeOnWall.photoDescription',
     defaultMessage:

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue, type DerivedValue} from 'react-native-reanimated';
+import {getMoveActions} from '../../../helpers/getMoveActions';
 import {hasLargeText} from '../../../helpers/hasLargeText';
 import type {Matrix3} from '../../../imaging/geometry/matrix3';
 import type {Point, Size} from '../../../imaging/types';
@@ -27,12 +28,6 @@ interface PlacementEditorProps extends PlacementState {
 
 const MOVE_STEP_METERS = 0.1;
 const SCALE_STEP = 0.1;
-const CUSTOM_ACTION_NAMES = [
-  'moveLeft',
-  'moveRight',
-  'moveUp',
-  'moveDown',
-] as const;
 
 /** Covers a view of the wall. It moves and resizes the work by touch or by a screen reader's actions. */
 export function PlacementEditor({
@@ -134,14 +129,7 @@ export function PlacementEditor({
           title: artwork.work.title,
         })}
         aria-valuetext={sizeText}
-        accessibilityActions={[
-          {name: 'increment'},
-          {name: 'decrement'},
-          ...CUSTOM_ACTION_NAMES.map(name => ({
-            name,
-            label: formatMessage(messages[name]),
-          })),
-        ]}
+        accessibilityActions={getMoveActions(formatMessage)}
         onAccessibilityAction={event => actions[event.nativeEvent.actionName]()}
         style={styles.editor}>
         {/* A large label would hide the work, so `PlacementActions` shows it instead. */}
