@@ -6,6 +6,7 @@ import {TextRow} from '../forms/TextRow';
 import {DimensionFields} from './DimensionFields';
 import {FieldSuggestions} from './FieldSuggestions';
 import {fieldMessages} from './messages';
+import {YearField} from './YearField';
 
 /** Artist, year, medium and dimensions. */
 export function CaptionFields(): ReactElement {
@@ -23,13 +24,7 @@ export function CaptionFields(): ReactElement {
           onFocus={() => setLastFocusedName('artist')}
           style={getColumnStyle(180, 8)}
         />
-        <TextField
-          name="year"
-          label={formatMessage(fieldMessages.year)}
-          hidesErrorText
-          inputMode="numeric"
-          style={getColumnStyle(82)}
-        />
+        <YearField />
       </FieldRow>
       {lastFocusedName === 'artist' && <FieldSuggestions name="artist" />}
       <TextRow

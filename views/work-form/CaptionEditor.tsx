@@ -26,6 +26,7 @@ import {
   getFormValues,
   type WorkFormValues,
 } from '../../components/work-fields/workFormValues';
+import {YearField} from '../../components/work-fields/YearField';
 import {commonMessages} from '../../i18n/commonMessages';
 import {CaptionImage} from './CaptionImage';
 import {captionMessages} from './captionMessages';
@@ -128,13 +129,7 @@ export function CaptionEditor({
             hidesErrorText
             style={getColumnStyle(180, 8)}
           />
-          <TextField
-            name="year"
-            label={formatMessage(fieldMessages.year)}
-            hidesErrorText
-            inputMode="numeric"
-            style={getColumnStyle(82)}
-          />
+          <YearField />
         </FieldRow>
         {hasNextWork && (
           <Text variant="caption" color="textSecondary" align="center">
