@@ -53,6 +53,12 @@ export class ScreenshotSession extends PreviewDriver {
     await this.pressControl('Try again');
   }
 
+  async openSampleWork(title = 'Harbor at Dusk'): Promise<void> {
+    await this.openSampleLibrary();
+    await this.pressControl(new RegExp(`^${title}`));
+    await this.waitForText('Stages');
+  }
+
   /** Writes `<screenName>-<stateName>-light.png` and its dark counterpart. */
   async saveScreenshot(
     screenName: string,

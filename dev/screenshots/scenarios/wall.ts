@@ -22,12 +22,6 @@ async function selectOption(
   await session.controls.getByLabel(label, {exact: true}).selectOption(option);
 }
 
-async function openSampleWork(session: ScreenshotSession): Promise<void> {
-  await session.openSampleLibrary();
-  await session.pressControl(/^Harbor at Dusk/);
-  await session.waitForText('Stages');
-}
-
 async function saveState(
   session: ScreenshotSession,
   stateName: string,
@@ -104,7 +98,7 @@ async function markReference(
 export async function showWallSearch(
   session: ScreenshotSession,
 ): Promise<void> {
-  await openSampleWork(session);
+  await session.openSampleWork();
   await selectOption(session, 'Wall plane', 'notFound');
   await session.saveLoadStates('place-on-wall', () =>
     session.pressControl('Place on Wall'),
@@ -122,7 +116,7 @@ export async function showWallSearch(
 export async function showWallPlacement(
   session: ScreenshotSession,
 ): Promise<void> {
-  await openSampleWork(session);
+  await session.openSampleWork();
   await session.pressControl('Place on Wall');
   await saveState(session, 'wall-found', 'Tap the wall');
   await tapWall(session);
@@ -140,7 +134,7 @@ export async function showWallPlacement(
 export async function showWallSizeEstimates(
   session: ScreenshotSession,
 ): Promise<void> {
-  await openSampleWork(session);
+  await session.openSampleWork();
   await session.pressControl('Edit');
   await session.fillField('Height', '');
   await session.fillField('Width', '');
@@ -162,7 +156,7 @@ export async function showWallSizeEstimates(
 export async function showArUnavailable(
   session: ScreenshotSession,
 ): Promise<void> {
-  await openSampleWork(session);
+  await session.openSampleWork();
   await selectOption(session, 'Camera permission', 'blocked');
   for (const [availability, stateName] of [
     ['unsupported', 'unsupported'],
@@ -179,7 +173,7 @@ export async function showArUnavailable(
 
 export async function showWallPhoto(session: ScreenshotSession): Promise<void> {
   const {page, screen, controls} = session;
-  await openSampleWork(session);
+  await session.openSampleWork();
   await selectOption(session, 'AR support', 'unsupported');
   await session.pressControl('Place on Wall');
   await session.pressControl('Use a photo of the wall');

@@ -5,15 +5,6 @@ const PICTURE_PATHS = [
   'components/pictures/lemons.jpg',
 ];
 
-async function openSampleWork(
-  session: ScreenshotSession,
-  title = 'Harbor at Dusk',
-): Promise<void> {
-  await session.openSampleLibrary();
-  await session.pressControl(new RegExp(`^${title}`));
-  await session.waitForText('Stages');
-}
-
 async function scrollToText(
   session: ScreenshotSession,
   text: string,
@@ -45,7 +36,7 @@ export async function showWorkDetail(
 }
 
 export async function showWorkForm(session: ScreenshotSession): Promise<void> {
-  await openSampleWork(session);
+  await session.openSampleWork();
   await session.saveLoadStates('work-form', () => session.pressControl('Edit'));
   await session.saveScreenshot('work-form', 'content');
   await session.fillField('Medium', 'oil');
@@ -80,7 +71,7 @@ export async function showLongestWorkValues(
   session: ScreenshotSession,
 ): Promise<void> {
   const sentence = 'The long evening light over the northern harbor wall. ';
-  await openSampleWork(session, 'Red Field');
+  await session.openSampleWork('Red Field');
   await session.pressControl('Edit');
   await session.fillField('Title', sentence.repeat(4).slice(0, 200));
   await session.fillField('Artist', sentence.repeat(3).slice(0, 120));
@@ -151,7 +142,7 @@ export async function showSharedFields(
 }
 
 export async function showStages(session: ScreenshotSession): Promise<void> {
-  await openSampleWork(session);
+  await session.openSampleWork();
   await session.pressControl(/^Blocking in/);
   await session.saveScreenshot('photo-viewer', 'stage');
   await session.screen.getByRole('img', {name: /Blocking in/}).dblclick();
